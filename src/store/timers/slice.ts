@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const timersSlice = createSlice({ name: 'timers', initialState: {}, reducers: {} });
