@@ -1,3 +1,8 @@
-import type { Extractor } from './rows';
+import { findDurations } from '@/core/quantities/durations';
+import { type Extractor, readLines } from './rows';
 
-export const extract: Extractor = () => Promise.reject(new Error('This kind is not built yet.'));
+export const extract: Extractor = async path =>
+  (await readLines(path)).map(text => ({
+    text,
+    durationsSec: findDurations(text).map(({ seconds }) => seconds),
+  }));

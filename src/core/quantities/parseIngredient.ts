@@ -1,15 +1,24 @@
-import { numericQuantity } from 'numeric-quantity';
+import { findMeasures } from './measures';
+import type { AmountSpan } from './numbers';
+import {
+  addsIngredient,
+  type Group,
+  groupMeasures,
+  isReadable,
+  isUncountedPackage,
+  laterRole,
+  openingRole,
+  opensLine,
+} from './roles';
+import { endOf } from './scan';
+import { unitAt } from './units';
 
-/** Where an amount stands in its line, and its value. */
-export interface AmountSpan {
-  start: number;
-  end: number;
-  value: number;
-}
+export type { AmountSpan };
 
 export interface ParsedIngredient {
-  /** A range's lower end. */
+  /** A range's lower end. It can be known although the line as a whole is not `parsed`. */
   quantity: number | null;
+  /** As the line spells it. */
   unit: string | null;
   item: string | null;
   /** Whether the whole line can be scaled by replacing `amounts`. */
@@ -17,12 +26,47 @@ export interface ParsedIngredient {
   amounts: AmountSpan[];
 }
 
-const LEADING_AMOUNT = /^(?:\d+ )?(?:\d+\/\d+|\d+(?:\.\d+)?)(?= )/;
+const BEFORE_ITEM = /[\s.,:)\]]*(?:[x×]\s)?(?:(?:of|de|di)\s|d['’])?/iy;
+const ONLY_PUNCTUATION = /^[\s.([x×-]*$/i;
+
+/** The unit and the food that go with the line's first amount. */
+function describe(text: string, [lead, next]: [Group, Group?]): Pick<ParsedIngredient, 'unit' | 'item'> {
+  const skip = (index: number): number => endOf(BEFORE_ITEM, text, index) ?? index;
+  const hasSize = next && ONLY_PUNCTUATION.test(text.slice(lead.last.end, next.first.start));
+  const afterNumbers = skip((hasSize && next.first.unit ? next : lead).last.end);
+  const unit = lead.first.unit ?? (hasSize ? unitAt(text, afterNumbers) : null);
+  const after = text.slice(unit && unit.end > afterNumbers ? skip(unit.end) : afterNumbers).trim();
+  const isAmountLast = !after && !opensLine(text, lead.first);
+  const item = isAmountLast
+    ? text
+        .slice(0, lead.first.start)
+        .trim()
+        .replace(/\s?[:,(–-]$/, '')
+    : after;
+  return { unit: unit && text.slice(unit.start, unit.end), item: item || null };
+}
 
 export function parseIngredient(text: string): ParsedIngredient {
-  const amount = LEADING_AMOUNT.exec(text)?.[0];
-  if (!amount) return { quantity: null, unit: null, item: null, parsed: false, amounts: [] };
-  const value = numericQuantity(amount);
-  const amounts = [{ start: 0, end: amount.length, value }];
-  return { quantity: value, unit: null, item: text.slice(amount.length).trim(), parsed: true, amounts };
+  const groups = groupMeasures(text, findMeasures(text));
+  const start = groups.findIndex(group => openingRole(text, group) !== 'size');
+  const opening = groups[start];
+  if (!opening || openingRole(text, opening) === 'unsure') {
+    return { quantity: null, unit: null, item: null, parsed: false, amounts: [] };
+  }
+
+  const scaled = [opening];
+  let parsed = isReadable(text, opening) && !isUncountedPackage(text, opening);
+  let lead = opening;
+  for (const group of groups.slice(start + 1)) {
+    const role = laterRole(text, lead, group);
+    if (role === 'unsure') parsed = false;
+    if (role !== 'amount') continue;
+    scaled.push(group);
+    if (addsIngredient(text, group)) lead = group;
+  }
+
+  const amounts: AmountSpan[] = [];
+  if (parsed) for (const group of scaled) for (const { numbers } of group.measures) amounts.push(...numbers);
+  const { unit, item } = describe(text, [opening, groups[start + 1]]);
+  return { quantity: opening.first.numbers[0].value, unit, item, parsed, amounts };
 }
