@@ -1,17 +1,20 @@
+export const PAGE_FAILURES = [
+  'offline',
+  'serverUnavailable',
+  'timeout',
+  'network',
+  'refused',
+  'notFound',
+  'siteError',
+  'tooLarge',
+  'notAPage',
+  'privateAddress',
+  'tooManyRedirects',
+  'rateLimited',
+] as const;
+
 /** Why a page could not be had. */
-export type PageFailure =
-  | 'offline'
-  | 'serverUnavailable'
-  | 'timeout'
-  | 'network'
-  | 'refused'
-  | 'notFound'
-  | 'siteError'
-  | 'tooLarge'
-  | 'notAPage'
-  | 'privateAddress'
-  | 'tooManyRedirects'
-  | 'rateLimited';
+export type PageFailure = (typeof PAGE_FAILURES)[number];
 
 /** `url` is where the redirects ended. */
 export type FetchedPage = { ok: true; html: string; url: string } | { ok: false; failure: PageFailure };
