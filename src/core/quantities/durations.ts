@@ -27,7 +27,8 @@ const MENTIONS_TIME = /min|mn|se[ckg]|h(?:\b|\d|r|our|eure|ora)|std|stunde|or[ae
 const WORD_OR_NUMBER = new RegExp(String.raw`\p{L}+|(?<![\p{L}\d])\.\d+|[${DIGITS}]+`, 'gu');
 const BEFORE_UNIT =
   /\s{0,2}[-‐‑–+'’]?\s?(?:(?:more|further|additional|extra|full|good|weitere|bonnes?|of an?|an?|de)\s|d['’])?/iy;
-const BEFORE_SMALLER_PART = /\s{0,2}(?:(?:and|&|et|und|y|e|en)\s)?/iy;
+const ABBREVIATION_DOT = /(?<=\b(?:hrs?|std|min))\./iy;
+const BEFORE_SMALLER_PART = /,?\s{0,2}(?:(?:and|&|et|und|y|e|en)\s)?/iy;
 const BARE_MINUTES = /\s?([0-5]\d)(?![\d°%]|[.,]\d|\s?(?:g|ml|cm|°))/y;
 const CLOCK = /(\d{1,2}):([0-5]\d)\s?(\p{L}+)/uy;
 const OR_TWO = /\sor\stwo\b/iy;
@@ -69,7 +70,7 @@ function partAt(text: string, start: number): Part | null {
 function lengthAt(text: string, start: number): Duration | null {
   let total = clockAt(text, start) ?? partAt(text, start);
   while (total) {
-    const afterUnit = total.end + Number(text[total.end] === '.' && text[total.end - 1] !== 's');
+    const afterUnit = endOf(ABBREVIATION_DOT, text, total.end) ?? total.end;
     const next = partAt(text, endOf(BEFORE_SMALLER_PART, text, afterUnit) ?? afterUnit);
     if (!next || next.unitSeconds >= total.unitSeconds || next.seconds >= total.unitSeconds) break;
     total = { ...next, start, seconds: total.seconds + next.seconds };

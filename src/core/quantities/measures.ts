@@ -15,7 +15,7 @@ export interface Measure {
 const LEADS_TO_NUMBER_WORD = 'of|from|or|plus|about|scant|ou|de|oder|von|di|van';
 // Figures anywhere; words only at the start, or where they cannot be mere prose.
 const CANDIDATE = new RegExp(
-  String.raw`[${DIGITS}¹²³]|(?<=[\s(])\.\d|^\.\d|\b(?:${LEADS_TO_NUMBER_WORD})\s(?=[a-z])|\bd['’](?=un)`,
+  String.raw`[${DIGITS}¹²³]|\B\.\d|[ (](?:(?:${LEADS_TO_NUMBER_WORD}) (?=[a-z])|d['’](?=un))`,
   'gi',
 );
 const FIRST_WORD = /[^\p{L}\p{N}]{0,6}(?=\p{L})/uy;
@@ -60,7 +60,7 @@ export function findMeasures(text: string): Measure[] {
   const measures = opening ? [opening] : [];
   let from = opening?.end ?? 0;
   for (let found = matchAt(CANDIDATE, text, from); found; found = matchAt(CANDIDATE, text, from)) {
-    const leadsToWord = /^[a-z]/i.test(found[0]);
+    const leadsToWord = found[0].length > 2;
     from = found.index + found[0].length;
     const measure = measureAt(text, leadsToWord ? from : found.index);
     if (!measure || (leadsToWord && isProse(text, measure))) continue;

@@ -22,7 +22,9 @@ const NUMBER = new RegExp(
 const THOUSANDS = /^[1-9]\d{0,2}[.,\s]\d{3}$/;
 const SMALL_METRIC_UNIT = /\s?(?:m?g|gr|gram\p{L}*|ml|cc)(?!\p{L})/iuy;
 const MORE_DIGITS = /[.,]?\d/y;
-const RANGE_JOINT = /\s{0,2}(?:[-‐‑–—−~]\s{0,2})?(?:(?:to|or|à|a|ou|bis|oder|o|of|tot|até)\s{1,2})?/iy;
+// The Dutch "of" is "or"; the English one is in "half of a lemon".
+const RANGE_JOINT =
+  /\s{0,2}(?:[-‐‑–—−~]\s{0,2}(?:(?:to|or)\s)?|(?:to|or|à|a|ou|bis|oder|o|tot|até|of(?!\s(?:an?|one)\s))\s{1,2})/iy;
 const FINEST_DENOMINATOR = 32;
 
 function fractionValue(written: string): number {
@@ -32,6 +34,7 @@ function fractionValue(written: string): number {
 }
 
 function decimalValue(written: string, text: string, end: number): number {
+  if (Number.isInteger(Number(written)) && !written.includes('.')) return Number(written);
   // "1,250 g" and "1.250 g" are thousands; "1,250 kg" and "1.125 cups" are decimals.
   if (THOUSANDS.test(written) && startsAt(SMALL_METRIC_UNIT, text, end))
     return Number(written.replace(/\D/, ''));
@@ -59,8 +62,7 @@ export function numberAt(text: string, start: number): AmountSpan | null {
 
 /** Where the upper end of a range would start, if a dash, "to" or "or" follows `index`. */
 export function afterRangeJoint(text: string, index: number): number | null {
-  const end = endOf(RANGE_JOINT, text, index);
-  return end !== null && text.slice(index, end).trim() ? end : null;
+  return endOf(RANGE_JOINT, text, index);
 }
 
 /** A number, or both ends of a rising range. */

@@ -30,7 +30,7 @@ const BEFORE_ITEM = /[\s.,:)\]]*(?:[x×]\s)?(?:(?:of|de|di)\s|d['’])?/iy;
 const ONLY_PUNCTUATION = /^[\s.([x×-]*$/i;
 
 /** The unit and the food that go with the line's first amount. */
-function describe(text: string, [lead, next]: [Group, Group?]): Pick<ParsedIngredient, 'unit' | 'item'> {
+function describe(text: string, lead: Group, next?: Group): Pick<ParsedIngredient, 'unit' | 'item'> {
   const skip = (index: number): number => endOf(BEFORE_ITEM, text, index) ?? index;
   const hasSize = next && ONLY_PUNCTUATION.test(text.slice(lead.last.end, next.first.start));
   const afterNumbers = skip((hasSize && next.first.unit ? next : lead).last.end);
@@ -46,18 +46,23 @@ function describe(text: string, [lead, next]: [Group, Group?]): Pick<ParsedIngre
   return { unit: unit && text.slice(unit.start, unit.end), item: item || null };
 }
 
-export function parseIngredient(text: string): ParsedIngredient {
-  const groups = groupMeasures(text, findMeasures(text));
-  const start = groups.findIndex(group => openingRole(text, group) !== 'size');
-  const opening = groups[start];
-  if (!opening || openingRole(text, opening) === 'unsure') {
-    return { quantity: null, unit: null, item: null, parsed: false, amounts: [] };
+/** The groups from the first amount on. There are none if a doubtful number comes first. */
+function fromFirstAmount(text: string, groups: Group[]): Group[] {
+  for (const [index, group] of groups.entries()) {
+    const role = openingRole(text, group);
+    if (role !== 'size') return role === 'amount' ? groups.slice(index) : [];
   }
+  return [];
+}
+
+export function parseIngredient(text: string): ParsedIngredient {
+  const [opening, ...later] = fromFirstAmount(text, groupMeasures(text, findMeasures(text)));
+  if (!opening) return { quantity: null, unit: null, item: null, parsed: false, amounts: [] };
 
   const scaled = [opening];
   let parsed = isReadable(text, opening) && !isUncountedPackage(text, opening);
   let lead = opening;
-  for (const group of groups.slice(start + 1)) {
+  for (const group of later) {
     const role = laterRole(text, lead, group);
     if (role === 'unsure') parsed = false;
     if (role !== 'amount') continue;
@@ -67,6 +72,6 @@ export function parseIngredient(text: string): ParsedIngredient {
 
   const amounts: AmountSpan[] = [];
   if (parsed) for (const group of scaled) for (const { numbers } of group.measures) amounts.push(...numbers);
-  const { unit, item } = describe(text, [opening, groups[start + 1]]);
+  const { unit, item } = describe(text, opening, later[0]);
   return { quantity: opening.first.numbers[0].value, unit, item, parsed, amounts };
 }

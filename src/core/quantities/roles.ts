@@ -28,7 +28,7 @@ const BEFORE_SIZE = /^\.?\s*(?:[x×*-]\s*|(?:(?:small|medium|large)\s)?[([]\s*|(
 const BEFORE_PACKAGE = /\.?[)\]]{0,2}\s?/y;
 const TIMES = /\s?[x×]\s?\d/iy;
 const BY_A_LENGTH = /-?\s?(?:by|[x×])\s?[\d./¼-¾]{1,5}[\s-]?(?:[cm]m|in|["”″])/iy;
-const BAKEWARE = /[^,;(]{0,20}\b(?:pan|dish|tin|tray|sheet|mou?ld|baking|moule|form)/iy;
+const BAKEWARE = /[^,;(]{0,20}\b(?:pan|dish|tin|tray|sheet|mou?ld|baking|moule|form)(?:e?s)?\b/iy;
 const WIDEST_WEIGHT_RANGE = 3.5;
 const CUT_LENGTH = /\.?\)?\s(?:long\s)?(?:piece|knob|chunk|length|stick|of\b|fresh|ginger|root)/iy;
 const LARGEST_TRAILING_COUNT = 12;
@@ -100,6 +100,8 @@ export function isReadable(text: string, { measures, last }: Group): boolean {
 export function openingRole(text: string, group: Group): Role {
   const { first, last } = group;
   const isNumber = first.numbers[0].value > 0 && !addedFractionAt(text, first.end);
+  // By far the commonest line: "2 cups …".
+  if (isNumber && first.start === 0 && isWeighed(first) && !first.isHyphenated) return 'amount';
   if (!isNumber) return isDescription(text, group) ? 'size' : 'unsure';
   if (first.unit?.kind === 'length' && !first.isHyphenated && opensLine(text, first)) {
     // "2 cm ginger" is an amount; "9 inch pie shell" is not.
