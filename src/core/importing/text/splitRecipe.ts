@@ -1,24 +1,66 @@
-import { parseIngredient } from '@/core/quantities/parseIngredient';
-import type { ImportedRecipe, SourceLine } from '../types';
+import { findLink } from '@/core/links';
+import { isSectionHeading } from '@/core/sectionHeading';
+import type { ImportedLine, ImportedRecipe, SourceLine } from '../types';
+import { readClues } from './clues';
+import type { Facts } from './facts';
+import { joinFragments } from './fragments';
+import { toLines } from './line';
+import { collectNotes } from './notes';
+import { readPastedText } from './pastedText';
+import { rejoinWrapped } from './rewrap';
+import { type PlacedLine, placeLines } from './roles';
+import { findTitle } from './title';
+import type { List } from './weights';
 
 export const LONGEST_PASTED_TEXT = 200_000;
 
+function toDraftLine({ text, role, doubt, isCloseCall }: PlacedLine): ImportedLine {
+  const shown = role === 'section' && !isSectionHeading(text) ? `${text.replace(/ ?[-–—:]$/, '')}:` : text;
+  const reason = doubt ?? (isCloseCall && role === 'item' ? { reason: 'role' as const } : undefined);
+  return reason ? { text: shown, doubt: reason } : { text: shown };
+}
+
+function listOf(lines: readonly PlacedLine[], list: List): ImportedLine[] {
+  return lines.filter(line => line.list === list && line.role !== 'skipped').map(toDraftLine);
+}
+
+/** A page states times for other recipes too, so the statement nearest to the lists wins. */
+function nearestFact(lines: readonly PlacedLine[], name: keyof Facts): number | null {
+  const listStart = lines.findIndex(line => line.list);
+  let [value, nearest]: [number | null, number] = [null, Infinity];
+  lines.forEach(({ facts, role }, i) => {
+    const distance = Math.abs(i - listStart);
+    if (facts?.[name] != null && role === 'skipped' && distance < nearest)
+      [value, nearest] = [facts[name], distance];
+  });
+  return value;
+}
+
+function findSource(lines: readonly PlacedLine[]): string | null {
+  for (const line of lines) {
+    const link = line.role === 'skipped' && /https?:|www\./i.test(line.text) ? findLink(line.text) : null;
+    if (link) return link;
+  }
+  return null;
+}
+
 /** Gives each line a role. Pasted text, recognised images and pages without markup all end here. */
-export function splitLines(lines: readonly SourceLine[]): ImportedRecipe {
-  const [first, ...rest] = lines.filter(line => line.text.trim());
+export function splitLines(source: readonly SourceLine[]): ImportedRecipe {
+  const lines = placeLines(rejoinWrapped(joinFragments(toLines(source))).map(readClues));
+  const title = findTitle(lines);
   return {
-    title: first?.text ?? '',
-    ingredients: rest.filter(line => parseIngredient(line.text).parsed),
-    steps: rest.filter(line => !parseIngredient(line.text).parsed),
-    notes: '',
-    servings: null,
-    prepMin: null,
-    cookMin: null,
-    sourceUrl: null,
+    title: lines[title]?.text ?? '',
+    ingredients: listOf(lines, 'ingredients'),
+    steps: listOf(lines, 'steps'),
+    notes: collectNotes(lines, title),
+    servings: nearestFact(lines, 'servings'),
+    prepMin: nearestFact(lines, 'prepMin'),
+    cookMin: nearestFact(lines, 'cookMin'),
+    sourceUrl: findSource(lines),
     imageUrl: null,
   };
 }
 
 export function splitText(text: string): ImportedRecipe {
-  return splitLines(text.split(/\r?\n/).map(line => ({ text: line.trim() })));
+  return splitLines(readPastedText(text));
 }

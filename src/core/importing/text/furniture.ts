@@ -1,0 +1,31 @@
+import { CONTROL_WORDS, FILLER_WORDS, NUTRIENTS, PAGE_OPENINGS, PAGE_WORDS } from './vocabulary/pageWords';
+import { COOKING_VERBS } from './vocabulary/kitchenWords';
+import { phraseLength, wordsOf } from './words';
+
+const PAGE_SIGNS = /[©»«›★☆]\s*$|^[©«★☆]|^(?:[#@][\p{L}_][\p{L}\d_.]* ?)+$| [»›>] .* [»›>] |^By:? ?\p{Lu}/u;
+const MAIL_HEADER = /^(?:from|to|cc|date|sent|subject|von|an|betreff|objet):|^on .{8,120} wrote:$/i;
+const isNumber = (word: string): boolean => /^\d/.test(word);
+
+function isControl(words: readonly string[]): boolean {
+  const known = (word: string): boolean =>
+    CONTROL_WORDS.has(word) || FILLER_WORDS.has(word) || isNumber(word);
+  return words.every(known) && words.some(word => CONTROL_WORDS.has(word));
+}
+
+/** "Protein: 4 g" and "320 kcal", but not "30 g protein powder". */
+function isNutrition(words: readonly string[]): boolean {
+  const nutrients = words.filter(word => NUTRIENTS.has(word)).length;
+  const numbers = words.filter(isNumber).length;
+  if (nutrients === 0 || numbers === 0) return false;
+  const isLabelled = NUTRIENTS.has(words[0] ?? '') && isNumber(words[1] ?? '');
+  return isLabelled || (nutrients >= 3 && numbers >= 3) || /^(?:\d+ )+(?:k?cal|kj)/.test(words.join(' '));
+}
+
+/** Whether a line belongs to the page or message around the recipe: a button, rating, byline, hashtag or nutrient. */
+export function isFurniture(text: string, words: readonly string[] = wordsOf(text)): boolean {
+  if (words.length === 0 || isControl(words) || isNutrition(words)) return true;
+  if (phraseLength(words, PAGE_OPENINGS) > 0) return true;
+  if (text.length < 300 && (PAGE_SIGNS.test(text) || MAIL_HEADER.test(text))) return true;
+  const first = words[0] ?? '';
+  return words.some(word => PAGE_WORDS.has(word)) && !isNumber(first) && !COOKING_VERBS.has(first);
+}
