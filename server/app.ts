@@ -15,7 +15,8 @@ import { entitlementRoutes } from './identity/entitlement';
 import { joinRoutes, registrationRoutes } from './identity/routes';
 import { createDownloader } from './importing/download';
 import { importRoutes } from './importing/routes';
-import { Refusal } from './refusal';
+import { describeIssue, Refusal } from './refusal';
+import { syncRoutes } from './sync/routes';
 import { SECURITY_HEADERS, serveWebApp } from './webApp';
 
 interface AppOptions {
@@ -32,8 +33,7 @@ interface AppOptions {
 function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
   if (error instanceof Refusal) return reply.code(error.statusCode).send({ error: error.message });
   if (error instanceof ZodError) {
-    const message = `${error.issues[0]?.path.join('.') || 'request'}: ${error.issues[0]?.message}`;
-    return reply.code(400).send({ error: 'badRequest', message });
+    return reply.code(400).send({ error: 'badRequest', message: describeIssue(error) });
   }
   if (error.statusCode && error.statusCode < 500) {
     return reply.code(error.statusCode).send({ error: 'badRequest', message: error.message });
@@ -67,6 +67,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
       requireInstall(guarded, database);
       joinRoutes(guarded, database);
       entitlementRoutes(guarded, database, now);
+      syncRoutes(guarded, database, now, options.quotaBytes);
       importRoutes(guarded, createDownloader(options));
     });
   });

@@ -1,15 +1,11 @@
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
+import { stampSchema } from '@/core/sync/record';
 import type { Database } from '../database/tables';
 
 const TRIAL_MS = 60 * 24 * 3_600_000;
 
-const querySchema = z.object({
-  installDate: z.iso
-    .datetime()
-    .transform(date => new Date(date).toISOString())
-    .optional(),
-});
+const querySchema = z.object({ installDate: stampSchema.optional() });
 
 export async function keepEarlierInstallDate(
   database: Database,

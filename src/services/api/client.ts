@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { pageCalls } from './pages';
 import { createSession, type SessionOptions } from './session';
+import { syncCalls } from './sync';
 import type { Api } from './types';
 
 const entitlementSchema = z.object({
@@ -16,6 +17,7 @@ export function createClient(options: SessionOptions & { isOnline: () => Promise
   const session = createSession(options);
   return {
     ...pageCalls(session, options.isOnline),
+    ...syncCalls(session, options.isOnline),
     getEntitlement: installDate =>
       session
         .send({ url: '/entitlement', params: { installDate } })

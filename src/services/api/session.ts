@@ -13,7 +13,10 @@ export interface SessionOptions {
 }
 
 export interface Session {
+  hasServer: boolean;
   identity(): Promise<Identity>;
+  /** Goes over to a new credential, once `enrol` has made it valid for that library. */
+  changeLibrary(libraryKey: string, enrol: (credential: string) => Promise<void>): Promise<void>;
   /**
    * Resolves with a reply of any status. Rejects when there is none: with a `TimeLimitError` after 15 s,
    * registration included.
@@ -56,7 +59,13 @@ export function createSession({ serverUrl, credentials, newSecret, adapter }: Se
   };
 
   return {
+    hasServer: serverUrl !== undefined,
     identity,
+    async changeLibrary(libraryKey, enrol) {
+      const credential = newSecret();
+      await enrol(credential);
+      await credentials.update(() => ({ credential, libraryKey, isRegistered: true }));
+    },
     async send(request, signal) {
       const stop = new AbortController();
       const abort = (): void => stop.abort();

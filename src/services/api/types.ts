@@ -1,3 +1,6 @@
+import type { Page, PushReply } from '@/core/sync/protocol';
+import type { SyncRecord } from '@/core/sync/record';
+
 export const PAGE_FAILURES = [
   'offline',
   'serverUnavailable',
@@ -27,6 +30,18 @@ export interface ServerEntitlement {
   serverTime: string;
 }
 
+export type SyncFailure =
+  'offline' | 'noServer' | 'unreachable' | 'refused' | 'quota' | 'rateLimited' | 'unknownKey';
+
+export class SyncError extends Error {
+  readonly failure: SyncFailure;
+
+  constructor(failure: SyncFailure, options?: ErrorOptions) {
+    super(failure, options);
+    this.failure = failure;
+  }
+}
+
 /** Our own backend. Each call registers the install first where that has not happened yet. */
 export interface Api {
   /** Never rejects, unless `signal` aborts it. */
@@ -35,4 +50,10 @@ export interface Api {
   fetchImage(url: string, signal?: AbortSignal): Promise<string | null>;
   /** The server keeps the earlier of its install date and this one. Null when it cannot be reached. */
   getEntitlement(localInstallDate: string): Promise<ServerEntitlement | null>;
+  /** Rejects with a `SyncError`, as `push` and `joinLibrary` do. */
+  pull(since: string | null): Promise<Page>;
+  push(records: SyncRecord[], since: string | null): Promise<PushReply>;
+  /** Needs no connection. */
+  libraryKey(): Promise<string>;
+  joinLibrary(libraryKey: string): Promise<void>;
 }
