@@ -3,6 +3,7 @@ import type { Services } from '@/services/types';
 import { bookmarksSlice } from './bookmarks/slice';
 import { cookingSlice } from './cooking/slice';
 import { entitlementSlice } from './entitlement/slice';
+import { pasteSlice } from './importing/paste';
 import { librarySlice } from './library/slice';
 import { noticesSlice } from './notices';
 import { settingsSlice } from './settings/slice';
@@ -16,6 +17,7 @@ export const rootReducer = combineSlices(
   entitlementSlice,
   librarySlice,
   noticesSlice,
+  pasteSlice,
   settingsSlice,
   syncSlice,
   timersSlice,

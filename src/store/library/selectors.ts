@@ -3,7 +3,7 @@ import { compareRecency, decideAccess, isLocked, isSaved } from '@/core/access';
 import { filterRecipes, type LibraryFilter, sortRecipes } from '@/core/libraryQuery';
 import { pageKey } from '@/core/links';
 import type { RecipeSummary } from '@/core/model';
-import { indexTags } from '@/core/tags';
+import { indexTags, resolveTags } from '@/core/tags';
 import { selectIsPremium } from '../entitlement/selectors';
 import type { RootState } from '../types';
 
@@ -62,4 +62,12 @@ export const selectRecipesByPage = createSelector([selectRecipeTable], recipes =
     if (recipe.sourceUrl && !recipe.deleted) byPage.set(pageKey(recipe.sourceUrl), recipe);
   }
   return byPage;
+});
+
+/** How many saved recipes carry each tag, by tag id. */
+export const selectTagUses = createSelector([selectSavedRecipes, selectTagIndex], (recipes, tags) => {
+  const uses = new Map<string, number>();
+  for (const { id } of recipes.flatMap(recipe => resolveTags(tags, recipe.tagIds)))
+    uses.set(id, (uses.get(id) ?? 0) + 1);
+  return uses;
 });

@@ -28,4 +28,8 @@ export const common = {
   stars_one: '{{count}} star',
   stars_other: '{{count}} stars',
   rating: 'Rating',
+  photo: 'Photo',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  mainNavigation: 'Main',
 } as const;

@@ -1,1 +1,5 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  about: 'About',
+  aboutBody: 'Recipe Library {{version}}. No account, no advertising and no analytics of ours.',
+} as const;

@@ -1,0 +1,5 @@
+import '@/schemas/withoutEval';
+import { registerRootComponent } from 'expo';
+import { App } from './App';
+
+registerRootComponent(App);

@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type PressableStateCallbackType,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+interface Props extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  onPress(): void;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+interface KeyEvent {
+  key: string;
+  preventDefault(): void;
+}
+
+function feedback({
+  pressed,
+  hovered,
+}: PressableStateCallbackType & { hovered?: boolean }): ViewStyle | null {
+  if (pressed) return { opacity: 0.6 };
+  return hovered ? { opacity: 0.88 } : null;
+}
+
+/** Any pressable area. It shows the press, and on web gives each role the key that people expect of it. */
+export function Touchable({ style, role = 'button', onPress, ...props }: Props): ReactElement {
+  // react-native-web answers Space on buttons only, and leaves Enter on a link to an href.
+  const missingKey = { button: null, link: 'Enter' }[role as string];
+  const onKeyDown = (event: KeyEvent): void => {
+    if (props.disabled || event.key !== (missingKey === undefined ? ' ' : missingKey)) return;
+    event.preventDefault();
+    onPress();
+  };
+  return (
+    <Pressable
+      {...props}
+      {...(Platform.OS === 'web' && { onKeyDown })}
+      role={role}
+      onPress={() => onPress()}
+      style={state => [style, !props.disabled && feedback(state)]}
+    />
+  );
+}

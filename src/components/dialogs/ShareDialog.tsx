@@ -1,0 +1,3 @@
+export function ShareDialog(_props: { ids: readonly string[]; onClose(): void }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function useRecipeExport(): (ids: readonly string[]) => Promise<void> {
+  return () => Promise.resolve();
+}

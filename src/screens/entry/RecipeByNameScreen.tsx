@@ -1,0 +1,3 @@
+export function RecipeByNameScreen(): null {
+  return null;
+}

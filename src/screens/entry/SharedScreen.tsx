@@ -1,0 +1,3 @@
+export function SharedScreen(): null {
+  return null;
+}

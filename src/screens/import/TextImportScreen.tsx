@@ -1,0 +1,3 @@
+export function TextImportScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WebImportScreen(): null {
+  return null;
+}

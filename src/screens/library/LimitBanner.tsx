@@ -1,0 +1,3 @@
+export function LimitBanner(): null {
+  return null;
+}

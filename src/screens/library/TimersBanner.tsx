@@ -1,0 +1,3 @@
+export function TimersBanner(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CookingScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FileImportScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TextSizeSection(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TimersScreen(): null {
+  return null;
+}

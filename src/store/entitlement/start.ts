@@ -1,0 +1,5 @@
+import type { AsyncThunk } from '../types';
+
+export function startEntitlement(): AsyncThunk {
+  return () => Promise.resolve();
+}

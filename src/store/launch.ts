@@ -1,0 +1,19 @@
+import { startEntitlement } from './entitlement/start';
+import { loadSearchText, openLibrary } from './library/open';
+import { startSettings } from './settings/thunks';
+import type { AsyncThunk, Thunk } from './types';
+
+/** What the first paint depends on. None of it needs the network. */
+export function launch(): AsyncThunk {
+  return async dispatch => {
+    await Promise.all([dispatch(openLibrary()), dispatch(startSettings())]);
+    await dispatch(startEntitlement());
+  };
+}
+
+/** What can wait until the first screen is up. */
+export function finishLaunch(): Thunk {
+  return dispatch => {
+    void dispatch(loadSearchText());
+  };
+}
