@@ -13,8 +13,8 @@ export interface Facts {
 // Patterns read folded text: no case and no accents.
 const TIME_OF = '(?:(?:temps|tiempo|tempo) d[ei] )?';
 const LABELS = {
-  prepMin: `(?:prep(?:aration|aracion|arazione|aracao|aro)?|active|hands[- ]on)(?: time)?|(?:vorbereitung|zubereitung|arbeit|voorbereiding|bereiding)(?:s?zeit|stijd)?|voorbereiden`,
-  cookMin: `(?:cook|cooking|bake|baking)(?: time)?|cuisson|coccion|cocinado|cottura|cozimento|cozedura|(?:koch|back|gar)zeit|(?:kook|oven|bak)tijd`,
+  prepMin: `(?:prep(?:aration|aracion|arazione|aracao|aro|are)?|active|hands[- ]on)(?:[ -]time| in)?|(?:vorbereitung|zubereitung|arbeit|voorbereiding|bereiding)(?:s?zeit|stijd)?|voorbereiden`,
+  cookMin: `(?:cooks?|cooking|bake|baking)(?:[ -]time| in)?|cuisson|coccion|cocinado|cottura|cozimento|cozedura|(?:koch|back|gar)zeit|(?:kook|oven|bak)tijd`,
   otherTime: `(?:total|totale|additional|inactive|rest|resting|chill|chilling|cooling|rise|rising|marinate|marinating)(?: time)?|ready in|time|duree|repos|reposo|riposo|(?:gesamt|ruhe)zeit|dauer|(?:tiempo|tempo|temps)(?: totale?)?|totale tijd|wachttijd`,
   servings: `serves|servings?|yields?|makes|feeds|portions?|parts|personnes|portionen|personen|ergibt|raciones|porciones|comensales|porzioni|dosi(?: per)?|rendimento|rende|porcoes|serve|porties|portioner|porsjoner`,
 };
@@ -32,7 +32,9 @@ const MOST_OTHER_WORDS = 3;
 
 /** "1 hr 10 mins" as 70. Cards repeat the unit for screen readers ("2 hours hrs"), and some write "20M". */
 export function readMinutes(text: string): number | null {
-  const plain = text.replace(/\b(hours?|minutes?) (?:hours?|hrs?|minutes?|mins?)\b/gi, '$1');
+  const plain = text
+    .replace(/\b(hours?|minutes?) (?:hours?|hrs?|minutes?|mins?)\b/gi, '$1')
+    .replace(/^(\d\d?):(\d\d)(?! ?[hm])/, '$1 h $2 min');
   const [duration] = findDurations(plain.replace(/(\d) ?m\b/gi, '$1 min').replace(/, (?=\d)/, ' '));
   const minutes = duration && Math.round(duration.seconds / 60);
   return minutes !== undefined && minutes <= LIMITS.minutes ? minutes : null;
@@ -54,7 +56,7 @@ export function isFactLabel(text: string): boolean {
 /** What a line such as "Serves 4 | Prep: 10 min" states. Null when it is no such line; a total time states nothing. */
 export function readFacts(line: string): Facts | null {
   if (line.length > LONGEST_FACT_LINE) return null;
-  const text = foldForSearch(line.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2'));
+  const text = foldForSearch(line.replace(/(\p{Ll}(?=\p{Lu})|MIN(?:UTE)?S)/gu, '$1 '));
   const facts: Facts = { servings: null, prepMin: null, cookMin: null };
   const eaters = EATERS.exec(text);
   const labels = [...text.matchAll(LABEL)];
@@ -65,6 +67,7 @@ export function readFacts(line: string): Facts | null {
   const valuesLead = readMinutes(before) !== null;
   let isStated = eaters !== null && (labels.length > 0 || text.split(' ').length <= 8);
   labels.forEach((label, i) => {
+    if (/per $/.test(text.slice(0, label.index))) return;
     const kind = KINDS[label.slice(1).findIndex(Boolean)];
     const after = text.slice(label.index + label[0].length, labels[i + 1]?.index);
     const value = valuesLead
@@ -79,6 +82,6 @@ export function readFacts(line: string): Facts | null {
     if (kind && kind !== 'otherTime') facts[kind] ??= amount;
     isStated ||= amount !== null || (kind === 'servings' && hasValue && label[0] !== 'serve');
   });
-  if (eaters) facts.servings = Number(eaters[1]) || null;
+  if (eaters) facts.servings ??= Number(eaters[1]) || null;
   return isStated ? facts : null;
 }

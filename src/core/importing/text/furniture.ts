@@ -4,12 +4,12 @@ import { phraseLength, wordsOf } from './words';
 
 const PAGE_SIGNS = /[©»«›★☆]\s*$|^[©«★☆]|^(?:[#@][\p{L}_][\p{L}\d_.]* ?)+$| [»›>] .* [»›>] |^By:? ?\p{Lu}/u;
 const MAIL_HEADER = /^(?:from|to|cc|date|sent|subject|von|an|betreff|objet):|^on .{8,120} wrote:$/i;
-const isNumber = (word: string): boolean => /^\d/.test(word);
+const isNumber = (word: string): boolean => /^\p{N}/u.test(word);
 
 function isControl(words: readonly string[]): boolean {
   const known = (word: string): boolean =>
-    CONTROL_WORDS.has(word) || FILLER_WORDS.has(word) || isNumber(word);
-  return words.every(known) && words.some(word => CONTROL_WORDS.has(word));
+    CONTROL_WORDS.has(word) || /metric$/.test(word) || FILLER_WORDS.has(word) || isNumber(word);
+  return words.every(known) && words.some(word => !isNumber(word) && !FILLER_WORDS.has(word));
 }
 
 /** "Protein: 4 g" and "320 kcal", but not "30 g protein powder". */
@@ -17,13 +17,15 @@ function isNutrition(words: readonly string[]): boolean {
   const nutrients = words.filter(word => NUTRIENTS.has(word)).length;
   const numbers = words.filter(isNumber).length;
   if (nutrients === 0 || numbers === 0) return false;
-  const isLabelled = NUTRIENTS.has(words[0] ?? '') && isNumber(words[1] ?? '');
+  const isLabelled =
+    !isNumber(words[0] ?? '') &&
+    words.slice(0, 2).some((word, i) => NUTRIENTS.has(word) && isNumber(words[i + 1] ?? ''));
   return isLabelled || (nutrients >= 3 && numbers >= 3) || /^(?:\d+ )+(?:k?cal|kj)/.test(words.join(' '));
 }
 
 /** Whether a line belongs to the page or message around the recipe: a button, rating, byline, hashtag or nutrient. */
 export function isFurniture(text: string, words: readonly string[] = wordsOf(text)): boolean {
-  if (words.length === 0 || isControl(words) || isNutrition(words)) return true;
+  if (!/\p{L}/u.test(text) || isControl(words) || isNutrition(words)) return true;
   if (phraseLength(words, PAGE_OPENINGS) > 0) return true;
   if (text.length < 300 && (PAGE_SIGNS.test(text) || MAIL_HEADER.test(text))) return true;
   const first = words[0] ?? '';

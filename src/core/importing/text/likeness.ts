@@ -1,5 +1,6 @@
 import { rangeAt } from '@/core/quantities/numbers';
 import { unitAt } from '@/core/quantities/units';
+import { weigh } from './evidence';
 import {
   COOKING_VERBS,
   FOODS,
@@ -44,10 +45,6 @@ function hasMeasureInside(text: string): boolean {
   return [...text.matchAll(MEASURE_INSIDE)].some(match => unitAt(text, match.index + match[0].length));
 }
 
-function points(evidence: readonly (readonly [holds: boolean, points: number])[]): number {
-  return evidence.reduce((sum, [holds, value]) => (holds ? sum + value : sum), 0);
-}
-
 /** Weighs a line, its marker already stripped, as an ingredient and as a step. */
 export function readTraits(line: string): Traits {
   const text = line.slice(0, 400);
@@ -66,7 +63,7 @@ export function readTraits(line: string): Traits {
   const isQuestion = text.endsWith('?');
   const isShort = main.length <= 7;
 
-  const ingredient = points([
+  const ingredient = weigh([
     [true, -0.5],
     [amount === 'measured', 4],
     [amount === 'counted', 2.5],
@@ -81,7 +78,7 @@ export function readTraits(line: string): Traits {
     [main.length > 24, -2],
     [isPersonal || isQuestion, -1.5],
   ]);
-  const step = points([
+  const step = weigh([
     [true, -1],
     [commands, 2.5],
     [!commands && STEP_OPENERS.has(first) && !isShort, 1],

@@ -1,13 +1,11 @@
+import type { Layout } from './places';
 import type { PlacedLine } from './roles';
 
-/** With this many buttons, bylines and the like, the text is a copied page, and most stray lines are not the recipe's. */
-const PAGE_FURNITURE = 4;
 /** How many lines of a page's opening prose count as the recipe's description. */
 const DESCRIPTION_LINES = 3;
 
 /** The recipe's text that is in neither list: its description, tips, equipment and remarks. */
-export function collectNotes(lines: readonly PlacedLine[], title: number): string {
-  const isPage = lines.filter(line => line.isFurniture).length >= PAGE_FURNITURE;
+export function collectNotes(lines: readonly PlacedLine[], title: number, { isPage }: Layout): string {
   const notes: string[] = [];
   let keeps: 'all' | 'prose' | 'nothing' = isPage ? 'nothing' : 'all';
   let [isPastLists, hasLeftRecipe] = [false, false];

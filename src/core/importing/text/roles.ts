@@ -1,9 +1,15 @@
 import { bestTotals, type Move } from './bestPath';
 import type { Clues } from './clues';
-import { type List, pointsOutside, type Reading, readInList, type Style, STYLES } from './weights';
-
-/** The parts that a text runs through. A few texts put `earlySteps` ahead of their ingredients. */
-type Part = 'before' | 'earlySteps' | 'ingredients' | 'between' | 'steps' | 'after';
+import { type Layout, type List, type Place, toPlaces } from './places';
+import {
+  readAsInterlude,
+  readAsListHeading,
+  readAsOpening,
+  type Reading,
+  readInList,
+  skipped,
+  STYLES,
+} from './weights';
 
 export interface PlacedLine extends Clues {
   /** Null outside both lists. */
@@ -13,56 +19,115 @@ export interface PlacedLine extends Clues {
   isCloseCall: boolean;
 }
 
-const LIST_OF: Partial<Record<Part, List>> = {
-  earlySteps: 'steps',
-  ingredients: 'ingredients',
-  steps: 'steps',
-};
+interface Part {
+  list: List | null;
+  /** A list has a state for each style, and any other part has one. */
+  states: number;
+  /** A list has one heading, but any other part may last. */
+  lasts: boolean;
+  read: (place: Place) => Reading[];
+}
 
-/** What it costs to go from one part to another. Staying is free, and no other move is allowed. */
-const ORDER: Record<Part, Partial<Record<Part, number>>> = {
-  before: { ingredients: 0, steps: -1, earlySteps: -6 },
-  earlySteps: { ingredients: 0 },
-  ingredients: { steps: 0, between: -1, ingredients: -4 },
-  between: { steps: -0.5, ingredients: -10 },
-  // Some recipes give each component its own ingredients and steps.
-  steps: { after: -0.5, steps: -4, ingredients: -7 },
-  after: {},
+const outside = (read: (place: Place) => Reading): Part => ({
+  list: null,
+  states: 1,
+  lasts: true,
+  read: place => [read(place)],
+});
+const headingOf = (list: List): Part => ({
+  list,
+  states: 1,
+  lasts: false,
+  read: place => [readAsListHeading(list, place)],
+});
+const itemsOf = (list: List): Part => ({
+  list,
+  states: STYLES.length,
+  lasts: true,
+  read: place => readInList(list, place),
+});
+
+/** The parts that a text runs through. A few texts put their steps ahead of their ingredients. */
+const PARTS = {
+  before: outside(readAsOpening),
+  earlyHeading: headingOf('steps'),
+  earlySteps: itemsOf('steps'),
+  ingredientsHeading: headingOf('ingredients'),
+  ingredients: itemsOf('ingredients'),
+  between: outside(readAsInterlude),
+  stepsHeading: headingOf('steps'),
+  steps: itemsOf('steps'),
+  after: outside(() => skipped(0)),
 };
+type PartName = keyof typeof PARTS;
+type Order = readonly (readonly [from: PartName, to: PartName, points: number])[];
+
+/** What it costs to go from one part to another, or to another style within a list. No other move is allowed. */
+const USUAL_ORDER: Order = [
+  ['before', 'ingredientsHeading', 0],
+  ['before', 'ingredients', 0],
+  ['before', 'stepsHeading', -1],
+  ['before', 'steps', -1],
+  ['ingredientsHeading', 'ingredients', 0],
+  ['ingredients', 'ingredients', -5],
+  ['ingredients', 'stepsHeading', 0],
+  ['ingredients', 'steps', 0],
+  ['ingredients', 'between', -1],
+  ['ingredients', 'after', -1],
+  ['between', 'stepsHeading', 0],
+  ['between', 'steps', -0.5],
+  ['stepsHeading', 'steps', 0],
+  ['steps', 'steps', -6],
+  ['steps', 'after', -0.5],
+];
+/** A writer may give each component its own two lists. On a page, a second list is another recipe or a menu. */
+const FREE_ORDER: Order = [
+  ['before', 'earlyHeading', -6],
+  ['before', 'earlySteps', -6],
+  ['earlyHeading', 'earlySteps', 0],
+  ['earlySteps', 'ingredientsHeading', 0],
+  ['earlySteps', 'ingredients', 0],
+  ['between', 'ingredientsHeading', -6],
+  ['between', 'ingredients', -10],
+  ['steps', 'ingredientsHeading', -6],
+  ['steps', 'ingredients', -7],
+];
 const CLOSE_CALL = 0.75;
 
-const STATES = (Object.keys(ORDER) as Part[]).flatMap(
-  (part): { part: Part; list?: List; style?: Style }[] => {
-    const list = LIST_OF[part];
-    return list ? STYLES.map(style => ({ part, list, style })) : [{ part }];
-  },
-);
+const STATES = Object.values(PARTS).flatMap(part => Array<Part>(part.states).fill(part));
 
-const MOVES = STATES.flatMap((source, from) =>
-  STATES.flatMap((target, to): Move[] => {
-    const points = from === to ? 0 : ORDER[source.part][target.part];
-    return points === undefined ? [] : [{ from, to, points }];
-  }),
-);
+function movesOf(order: Order): Move[] {
+  return STATES.flatMap((source, from) =>
+    STATES.flatMap((target, to) => {
+      const listed = order.find(
+        ([earlier, later]) => PARTS[earlier] === source && PARTS[later] === target,
+      )?.[2];
+      const points = from === to && source.lasts ? 0 : listed;
+      return points === undefined ? [] : [{ from, to, points }];
+    }),
+  );
+}
+
+const PAGE_MOVES = movesOf(USUAL_ORDER);
+const FREE_MOVES = movesOf([...USUAL_ORDER, ...FREE_ORDER]);
 
 /** Chooses the roles that make the best reading of the whole text. */
-export function placeLines(lines: readonly Clues[]): PlacedLine[] {
-  const readings = lines.map((line, i) => {
-    const place = { line, previous: lines[i - 1], next: lines[i + 1] };
-    const outside: Reading = { role: 'skipped', points: pointsOutside(place) };
-    return STATES.map(({ list, style }) => (list && style ? readInList(list, style, place) : outside));
-  });
+export function placeLines(lines: readonly Clues[], layout: Layout): PlacedLine[] {
+  const readings = toPlaces(lines, layout).map(place =>
+    Object.values(PARTS).flatMap(part => part.read(place)),
+  );
   const totals = bestTotals(
     readings.map(row => row.map(reading => reading.points)),
-    MOVES,
+    layout.isPage ? PAGE_MOVES : FREE_MOVES,
   );
   return lines.map((line, i) => {
     const row = totals[i]!;
     const best = row.indexOf(Math.max(...row));
-    const list = STATES[best]?.list;
+    const { list } = STATES[best]!;
     const isCloseCall = row.some(
-      (total, state) => STATES[state]?.list !== list && row[best]! - total < CLOSE_CALL,
+      (total, state) => STATES[state]!.list !== list && row[best]! - total < CLOSE_CALL,
     );
-    return { ...line, list: list ?? null, role: readings[i]![best]!.role, isCloseCall };
+    const reading = readings[i]![best]!;
+    return { ...line, list, role: reading.role, isCloseCall: isCloseCall || reading.isCloseCall === true };
   });
 }

@@ -7,10 +7,11 @@ import { joinFragments } from './fragments';
 import { toLines } from './line';
 import { collectNotes } from './notes';
 import { readPastedText } from './pastedText';
+import { joinStepParagraphs, markBareNumbers } from './numbering';
+import { type List, readLayout } from './places';
 import { rejoinWrapped } from './rewrap';
 import { type PlacedLine, placeLines } from './roles';
 import { findTitle } from './title';
-import type { List } from './weights';
 
 export const LONGEST_PASTED_TEXT = 200_000;
 
@@ -46,13 +47,17 @@ function findSource(lines: readonly PlacedLine[]): string | null {
 
 /** Gives each line a role. Pasted text, recognised images and pages without markup all end here. */
 export function splitLines(source: readonly SourceLine[]): ImportedRecipe {
-  const lines = placeLines(rejoinWrapped(joinFragments(toLines(source))).map(readClues));
-  const title = findTitle(lines);
+  const clues = joinStepParagraphs(rejoinWrapped(markBareNumbers(joinFragments(toLines(source))))).map(
+    readClues,
+  );
+  const layout = readLayout(clues);
+  const lines = placeLines(clues, layout);
+  const title = findTitle(lines, layout);
   return {
     title: lines[title]?.text ?? '',
     ingredients: listOf(lines, 'ingredients'),
     steps: listOf(lines, 'steps'),
-    notes: collectNotes(lines, title),
+    notes: collectNotes(lines, title, layout),
     servings: nearestFact(lines, 'servings'),
     prepMin: nearestFact(lines, 'prepMin'),
     cookMin: nearestFact(lines, 'cookMin'),

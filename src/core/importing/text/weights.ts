@@ -1,85 +1,108 @@
-import type { Clues } from './clues';
+import { weigh } from './evidence';
+import type { List, Place } from './places';
+import { declaresSection, sectionPoints } from './sections';
+import { startsLowerCase } from './words';
 
-export type List = 'ingredients' | 'steps';
+// A line outside both lists scores 0, so each figure here is what a line gains or loses by joining a list.
+
 /** A list keeps one style: its items are numbered, bulleted, on consecutive lines, or parted by blank lines. */
 export const STYLES = ['number', 'bullet', 'tight', 'spaced'] as const;
-export type Style = (typeof STYLES)[number];
+type Style = (typeof STYLES)[number];
 
-/** `skipped` lines stand within a list without being part of it, as its main heading or a button does. */
+/** `skipped` lines are in no list of the draft, though they may stand within one, as a button does. */
 export interface Reading {
   role: 'item' | 'section' | 'skipped';
   points: number;
+  /** It is nearly as likely to be an item as a section. */
+  isCloseCall?: boolean;
 }
 
-export interface Place {
-  line: Clues;
-  previous: Clues | undefined;
-  next: Clues | undefined;
+export const skipped = (points: number): Reading => ({ role: 'skipped', points });
+
+/** Most texts open with their title, which may well look like an ingredient or a section. */
+export function readAsOpening({ line, previous, following: [next] }: Place): Reading {
+  const isListed = line.marker === 'number' || (line.marker && next?.marker && !next.gapBefore);
+  if (previous || isListed || line.amount === 'measured' || line.text.endsWith(':') || line.heading?.exact)
+    return skipped(0);
+  if (line.amount) return skipped(next?.gapBefore && !line.marker && line.words.length > 2 ? 4 : 0);
+  return skipped(line.commands && (line.isSentence || line.step > 2) ? 0 : 5);
 }
 
-const reading = (role: Reading['role'], points: number): Reading => ({ role, points });
-
-/** A line outside both lists scores 0, so every other figure is a line's gain or loss from joining a list. */
-export function pointsOutside({ line, previous, next }: Place): number {
-  // Most texts open with their title, which may well look like an ingredient or a section.
-  if (previous || line.marker || line.amount === 'measured' || line.text.endsWith(':') || line.heading?.exact)
-    return 0;
-  if (line.amount) return next?.gapBefore ? 4 : 0;
-  return line.isSentence && line.commands ? 0 : 5;
+/** The lists stand near each other, and another recipe's heading seldom parts them. */
+export function readAsInterlude({ line }: Place): Reading {
+  return skipped(line.heading?.exact && line.heading.kind === 'ingredients' ? -3 : -0.1);
 }
 
-function readAsHeading(list: List, { line, next }: Place): Reading | null {
-  const { heading } = line;
-  if (!heading) return null;
-  const leadsOn = next && !next.heading?.exact;
-  if (heading.kind === list) {
-    if (heading.exact) return reading('skipped', leadsOn ? 5 : 0);
-    return reading(line.facts ? 'skipped' : 'section', 3);
-  }
-  if (line.marker && !heading.exact) return null;
-  return reading('skipped', heading.exact ? -12 : -4);
+export function readAsListHeading(list: List, { line, layout }: Place): Reading {
+  if (line.heading?.kind !== list) return skipped(-Infinity);
+  if (line.heading.exact) return skipped(6);
+  // "Dry ingredients" names a section. "Ingredients for my very best scones" names only the list.
+  const isSection = !line.facts && line.words.length <= (layout.isPage ? 3 : 5);
+  return { role: isSection ? 'section' : 'skipped', points: 3 };
 }
 
 function stylePoints(style: Style, { line, previous }: Place): number {
   if (line.marker) return line.marker === style ? 1.5 : -2;
-  if (style === 'number' || style === 'bullet') return -2.5;
+  if (style === 'number' || style === 'bullet') return -3.5;
   // The first item may follow its heading at any distance.
-  if (!previous || previous.heading || previous.section > 0 || previous.isFurniture) return 0.5;
+  if (!previous || previous.heading || previous.isFurniture || declaresSection(previous)) return 0.5;
   return Boolean(line.gapBefore) === (style === 'spaced') ? 0.5 : -1.5;
 }
 
-function itemPoints(list: List, style: Style, place: Place): number {
-  const { line } = place;
-  const isNumbered = line.marker === 'number';
-  const own = list === 'steps' ? line.step + (isNumbered ? 1.5 : 0) : line.ingredient - (isNumbered ? 1 : 0);
-  return own + stylePoints(style, place) - (line.isRemark ? 4 : 0) - (line.emphasis ? 2 : 0);
+/** Where a text has headings, they are believed. Where it is a page, a line must earn its place. */
+function contextPoints(list: List, { under, layout }: Place): number {
+  if (under === list) return layout.isPage ? -0.25 : 0.5;
+  if (layout.headings.has(list)) return -3.5;
+  if (under === 'notes' || under === 'page') return -3;
+  return layout.isPage ? -1 : 0;
 }
 
-function sectionPoints(list: List, style: Style, { line, previous, next }: Place): number {
-  if (!next || next.heading?.exact || next.isFurniture) return -Infinity;
-  const leadsItems = list === 'steps' ? next.step > 0.5 || next.marker === 'number' : next.ingredient > 0;
-  // A heading is written unlike the items around it.
-  const standsOut =
-    (!line.marker && next.marker === style) || (style === 'tight' && line.gapBefore && !next.gapBefore);
-  const opensList =
-    list === 'ingredients' && previous?.heading?.kind === list && next.amount && !line.namesFood;
-  return line.section + (leadsItems ? 0 : -2.5) + (standsOut || opensList ? 1 : 0) - (line.marker ? 1.5 : 0);
+function itemPoints(list: List, { line, layout }: Place): number {
+  const isBare = !line.amount && !line.namesFood && !line.marker;
+  return (
+    (list === 'steps' ? line.step : line.ingredient) +
+    weigh([
+      [line.marker === 'number', list === 'steps' ? 1.5 : -1],
+      [line.isRemark, -4],
+      [line.emphasis, -2],
+      // A button in a language whose words are not known.
+      [
+        layout.isPage && isBare && !line.isSentence && line.words.length < 6 && !startsLowerCase(line.text),
+        -1,
+      ],
+    ])
+  );
 }
 
-/** The best that a line can do as part of a list in the given style. */
-export function readInList(list: List, style: Style, place: Place): Reading {
-  const { line } = place;
-  const asHeading = readAsHeading(list, place);
-  if (asHeading && (line.heading?.exact || asHeading.points > 0)) return asHeading;
-  const item = itemPoints(list, style, place);
+/** What a list passes over, and at what cost. */
+function readAsIntruder(list: List, { line, layout }: Place, item: number): Reading | null {
+  const { heading, marker } = line;
+  if (heading?.exact) return skipped(heading.kind === list ? -1 : -12);
   // "Cook 10 minutes" is a fact above the lists, and a step among the steps.
   const isStep = list === 'steps' && line.commands && !/:|time/i.test(line.text);
-  if (line.facts && !isStep) return reading('skipped', list === 'steps' ? -2 : -0.25);
-  if (line.isFurniture && item < 4) return reading('skipped', -0.75);
-  if (asHeading && item < 2) return asHeading;
+  if (line.facts && !isStep) return skipped(list === 'steps' ? -2 : -0.5);
+  if (line.isFurniture && item < (marker ? 2.5 : 3.5)) return skipped(-1);
+  if (marker) return null;
+  if (heading && heading.kind !== list && item < 2 && !declaresSection(line)) return skipped(-4);
+  if (list !== 'steps' || !layout.isPage) return null;
+  // Cards repeat a photo's credit, or the step's ingredients, under each step.
+  const isCredit = !line.commands && (layout.repeats.get(line.text.toLowerCase()) ?? 0) > 2;
+  return isCredit || (line.amount && !line.isSentence && line.ingredient > line.step + 2)
+    ? skipped(-1.25)
+    : null;
+}
 
-  const section = sectionPoints(list, style, place);
-  // A section's name says little about whether a list is there at all.
-  if (section > item) return reading('section', Math.min(section, 1));
-  return item < -3 ? reading('skipped', -3) : reading('item', item);
+/** The best that a line can do within a list, for each of the `STYLES`. */
+export function readInList(list: List, place: Place): Reading[] {
+  const asItem = itemPoints(list, place);
+  const intruder = readAsIntruder(list, place, asItem);
+  if (intruder) return STYLES.map(() => intruder);
+  const [section, context] = [sectionPoints(list, place), contextPoints(list, place)];
+  return STYLES.map(style => {
+    const item = asItem + stylePoints(style, place);
+    const isCloseCall = Math.abs(section - item) < 0.5;
+    // A section's name says little about whether a list is there at all.
+    if (section > item) return { role: 'section', points: Math.min(section, 0.5) + context, isCloseCall };
+    return item < -3 ? skipped(-3) : { role: 'item', points: item + context, isCloseCall };
+  });
 }

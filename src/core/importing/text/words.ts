@@ -39,3 +39,8 @@ export function endsSentence(text: string): boolean {
 export function startsLowerCase(text: string): boolean {
   return /^\p{Ll}/u.test(text);
 }
+
+/** Every word but the shortest starts with a capital. */
+export function isTitleCase(text: string): boolean {
+  return /^\p{Lu}/u.test(text) && !/ (?!with )\p{Ll}{4}/u.test(text);
+}

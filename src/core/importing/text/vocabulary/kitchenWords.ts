@@ -96,3 +96,12 @@ export const JOINING_WORDS = wordSet(`
 export const PERSONAL_WORDS = wordSet(`
   my me our love loved favorite favourite recipe recipes thanks thank blog post amazing family husband kids was
   recette merci ich rezept danke receta gracias ricetta grazie receita obrigada ik recept`);
+
+/** Foods that are listed without an amount, and never name a section. */
+export const STAPLES = wordSet(`
+  salt pepper oil water spray taste sel poivre huile eau salz pfeffer öl olivenöl wasser sal pimienta aceite agua sale
+  pepe olio acqua pimenta azeite zout peper olie olijfolie`);
+
+export const TOOLS = wordSet(`
+  board brush cutter foil grater jar jars knife masher mixer paper processor rack scale sheet spatula spoon stone
+  thermometer tin tins tongs whisk wok`);

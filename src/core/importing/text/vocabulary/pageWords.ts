@@ -10,18 +10,20 @@ export const CONTROL_WORDS = wordSet(`
   imprimer partager noter enregistrer ajouter recette recettes liste courses voir drucken teilen speichern merken
   bewerten bewertungen rezept rezepte einkaufsliste imprimir compartir guardar valorar receta recetas votos
   stampa condividi salva ricetta ricette voti compartilhar compartilhe salvar receita receitas
-  printen afdrukken delen deel bewaar bewaren opslaan recept recepten boodschappenlijst stemmen toevoegen`);
+  printen afdrukken delen deel bewaar bewaren opslaan recept recepten boodschappenlijst stemmen toevoegen
+  skriv ut udskriv spara lagre gem recept oppskrift oppskriften opskrift inköpslista handleliste indkøbsseddel drukuj
+  udostępnij nyomtatás bevásárlólista lista spesa compra compras`);
 
 /** Grammar that may stand between control words. */
 export const FILLER_WORDS = wordSet(`
   a the this it to of on in up my your from and or no now la le les de à ma cette zur zum auf die das der el esta
-  mi il dit het aan op je`);
+  mi il della dit het aan op je till til i`);
 
 /** One of these anywhere shows that the page is speaking, and not the recipe. */
 export const PAGE_WORDS = wordSet(`
   advertisement advertising sponsored affiliate newsletter subscribe unsubscribe inbox copyright privacy javascript
   instagram facebook pinterest twitter whatsapp tiktok youtube amazon instacart hashtag getty stylist styling
-  photograph photography publicité anzeige werbung datenschutz publicidad pubblicità publicidade advertentie
+  photograph photography publicité anzeige werbung datenschutz publicidad pubblicità publicidade patrocínio advertentie
   nieuwsbrief annons annonse reklama`);
 
 /** Openings of lines that describe the page, address its reader, or head an e-mail. */
@@ -33,6 +35,7 @@ export const PAGE_OPENINGS = phraseSet(`
   love this recipe, let us know, let me know, tag me, tag us, follow me, follow us, follow for, link in bio
   save this, share this, double tap, all rights reserved, this post, view this post, a post shared
   sent from my, forwarded message, original message, begin forwarded message, serving size
+  aller au contenu, zum inhalt, saltar al contenido, vai al contenuto, pular para, ga naar, scherm aanhouden
   auteur, difficulté, autor, schwierigkeit, foto, dificultad, tipo de receta, autore, difficoltà, dificuldade`);
 
 export const NUTRIENTS = wordSet(`
