@@ -7,6 +7,9 @@ import { buildApp } from './app';
 import { openDatabase } from './database/open';
 import { readSettings, SETTINGS_HELP } from './settings';
 
+/** How long requests get to finish after a signal. */
+const GRACE_MS = 2000;
+
 const USAGE = `Usage: recipe-library [--help] [--version]
 
 Serves the Recipe Library app and its API on one port.
@@ -15,9 +18,9 @@ Settings, as environment variables:
 ${SETTINGS_HELP}`;
 
 function explain(error: unknown): string {
-  const { code, message, port, address } = error as NodeJS.ErrnoException & Partial<AddressInfo>;
+  const { code, message, port } = error as NodeJS.ErrnoException & Partial<AddressInfo>;
   if (code === 'EADDRINUSE') return `port ${port} is in use. Set PORT to another, or to 0 for any free one.`;
-  if (code === 'EADDRNOTAVAIL') return `HOST ${address} is not an address of this machine.`;
+  if (code === 'EADDRNOTAVAIL' || code === 'ENOTFOUND') return 'HOST must be an address of this machine.';
   return code?.startsWith('ERR_PARSE_ARGS') ? `${message}. Try --help.` : message;
 }
 
@@ -36,8 +39,10 @@ async function main(): Promise<void> {
   });
   app.addHook('onClose', () => database.destroy());
   await app.listen({ host: settings.host, port: settings.port });
-  closeWithGrace({ delay: 20_000 }, async ({ err }) => {
+  closeWithGrace({ delay: 5 * GRACE_MS }, async ({ err }) => {
     if (err) console.error(err);
+    // Browsers open spare connections that never send a request, and closing would wait for them.
+    setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
     await app.close();
   });
 

@@ -1,5 +1,6 @@
 import { decodeBuffer } from 'encoding-sniffer';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import PQueue from 'p-queue';
 import { z } from 'zod';
 import { toWebUrl } from '@/core/links';
 import { createRateLimit } from '../rateLimit';
@@ -9,6 +10,9 @@ const TIME_LIMIT_MS = 15_000;
 // A 500-link import makes 1,000 requests: a page and a photo for each link.
 const FETCHES_PER_INSTALL = 2500;
 const FETCHES_PER_ADDRESS = 10_000;
+
+/** Bounds the memory that downloads take. Others wait, within their time limit. */
+const DOWNLOADS_AT_ONCE = 64;
 
 const PAGE: Wanted = {
   accept: 'text/html,application/xhtml+xml,*/*;q=0.8',
@@ -43,6 +47,7 @@ export function importRoutes(app: FastifyInstance, download: Download): void {
     createRateLimit(app, FETCHES_PER_ADDRESS).count,
   ];
 
+  const queue = new PQueue({ concurrency: DOWNLOADS_AT_ONCE });
   const downloadFor = (
     request: FastifyRequest,
     reply: FastifyReply,
@@ -52,7 +57,7 @@ export function importRoutes(app: FastifyInstance, download: Download): void {
     const stop = new AbortController();
     const timer = setTimeout(() => stop.abort(), TIME_LIMIT_MS);
     reply.raw.once('close', () => stop.abort());
-    return download(url, wanted, stop.signal).finally(() => clearTimeout(timer));
+    return queue.add(() => download(url, wanted, stop.signal)).finally(() => clearTimeout(timer));
   };
 
   app.get('/import/fetch', { onRequest }, async (request, reply) => {

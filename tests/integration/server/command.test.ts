@@ -1,4 +1,5 @@
 import { writeFileSync } from 'node:fs';
+import { connect } from 'node:net';
 import { readSettings } from '@server/settings';
 import { version } from '../../../package.json';
 import { DATABASES, newSqlite } from '../../support/serverDatabases';
@@ -21,6 +22,8 @@ test('--help lists the settings, --version tells the version, and another option
 test('it prints one line, is healthy, names a busy port, and stops cleanly', async () => {
   const server = await startServer();
   const health = await (await fetch(`${server.url}/health`)).json();
+  // A browser's spare connection, which must not hold the shutdown up.
+  connect(Number(new URL(server.url).port), '127.0.0.1').on('error', () => undefined);
   const second = await spawnServer({ PORT: new URL(server.url).port }).ended;
   expect(await server.stop()).toEqual({
     code: 0,
