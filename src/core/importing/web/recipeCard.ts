@@ -1,0 +1,82 @@
+import { isFurniture } from '../text/furniture';
+import { readHeading } from '../text/headings';
+import type { ImportedLine, ImportedRecipe } from '../types';
+import { completeIngredients } from './complete';
+import { findIngredients } from './findLists';
+import { entriesOf, fitsHeading, headingLine } from './lists';
+import { markupLines } from './markupText';
+import { parsePage } from './page';
+import { joinNotes } from './pageNotes';
+import { surveyPage } from './survey';
+
+// Each pattern opens with plain letters and only then looks back for its tag, which keeps the search fast.
+const INGREDIENTS_TAG = /ingredient(?<=<(?:div|section|ul)\s[^<>]{0,200})/g;
+const STEPS_TAG =
+  /(?:instruction|direction|method|preparation|steps)(?<=<(?:div|section|ol|ul)\s[^<>]{0,200})/;
+const NOTES_TAG = /-notes(?<=<(?:div|section)\s[^<>]{0,200}(?:recipes?|create|card)-notes)[^<>]{0,300}>/g;
+const LONGEST_INGREDIENTS = 60_000;
+const LONGEST_NOTES = 12_000;
+const LONGEST_LEAD_IN = 400;
+
+function searchFrom(html: string, pattern: RegExp, from: number): number | null {
+  pattern.lastIndex = from;
+  return pattern.test(html) ? pattern.lastIndex : null;
+}
+
+/** The heading that the markup just before a list ends with. */
+function headingBefore(markup: string, isFirstList: boolean): ImportedLine[] {
+  const leadIn = markup.slice(-LONGEST_LEAD_IN);
+  const line = parsePage(leadIn.slice(leadIn.indexOf('<'))).lines.at(-1);
+  // Above the first list stand the card's own heading and its buttons.
+  if (!line || (isFirstList && !line.element.heading && !line.isBold && !line.text.endsWith(':'))) return [];
+  const isCardHeading = isFirstList && readHeading(line.text) !== null;
+  return fitsHeading(line.text) && !isCardHeading && !isFurniture(line.text) ? [headingLine(line.text)] : [];
+}
+
+function withCardSections(ingredients: ImportedLine[], card: string): ImportedLine[] {
+  const lists = card
+    .split('</ul>')
+    .slice(0, -1)
+    .map(part => ({ part, start: part.lastIndexOf('<ul') }));
+  if (lists.length < 2) return ingredients;
+  const sizes = lists.map(({ part, start }) => part.slice(start).match(/<li[\s>]/g)?.length ?? 0);
+  if (sizes.reduce((sum, size) => sum + size) !== entriesOf(ingredients).length) {
+    // The markup and the card disagree, which takes a closer reading.
+    return completeIngredients(ingredients, findIngredients(surveyPage(parsePage(card)))[0]?.lines ?? []);
+  }
+  if (entriesOf(ingredients).length < ingredients.length) return ingredients;
+  const rest = [...ingredients];
+  return lists.flatMap(({ part, start }, i) =>
+    sizes[i] ? [...headingBefore(part.slice(0, start), i === 0), ...rest.splice(0, sizes[i])] : [],
+  );
+}
+
+/** The content of the `div` or `section` whose opening tag ends at `start`. */
+function contentAt(html: string, start: number): string {
+  const rest = html.slice(start, start + LONGEST_NOTES);
+  let depth = 1;
+  for (const { 1: slash, index } of rest.matchAll(/<(\/?)(?:div|section)\b/g)) {
+    depth += slash ? -1 : 1;
+    if (depth === 0) return rest.slice(0, index);
+  }
+  return '';
+}
+
+/**
+ * Markup has no place for the headings of an ingredient list or for the cook's notes, and recipe cards show both.
+ * They are cut out by their tags' names, because parsing the whole page would take thirty times as long.
+ */
+export function completeFromCard(recipe: ImportedRecipe, html: string): ImportedRecipe {
+  const start = searchFrom(html, INGREDIENTS_TAG, Math.max(0, html.indexOf('<body')));
+  if (start === null) return recipe;
+  const rest = html.slice(html.lastIndexOf('<', start), start + LONGEST_INGREDIENTS);
+  const card = rest.slice(0, STEPS_TAG.exec(rest)?.index);
+  const notesStart = searchFrom(html, NOTES_TAG, start + card.length);
+  const notes = notesStart === null ? [] : markupLines(contentAt(html, notesStart));
+  if (readHeading(notes[0] ?? '')?.exact) notes.shift();
+  return {
+    ...recipe,
+    ingredients: withCardSections(recipe.ingredients, card),
+    notes: joinNotes(recipe.notes, notes.join('\n')),
+  };
+}
