@@ -9,7 +9,7 @@ import { ListRow } from '@/components/molecules/ListRow';
 import { Section } from '@/components/molecules/Section';
 import { useLibraryKey } from '@/hooks/useLibraryKey';
 import { useSync } from '@/hooks/useSync';
-import { layout } from '@/styles/metrics';
+import { layout, space } from '@/styles/metrics';
 import { t } from '@/translations';
 import { SyncStatus } from './SyncStatus';
 
@@ -33,7 +33,7 @@ export function SyncSection(): ReactElement {
         onPress={toggle}
       />
       <SyncStatus />
-      <Hint>{t('sync:keyHint')}</Hint>
+      <Hint style={{ marginTop: space.s }}>{t('sync:keyHint')}</Hint>
       <View style={layout.wrap}>
         <PillButton
           mode="outlined"

@@ -9,7 +9,13 @@ import { layout } from '@/styles/metrics';
 import { t } from '@/translations';
 
 function formatTime(stamp: string): string {
-  return new Date(stamp).toLocaleString(undefined, { dateStyle: 'medium', timeStyle: 'short' });
+  return new Date(stamp).toLocaleString(undefined, {
+    year: 'numeric',
+    month: 'short',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: '2-digit',
+  });
 }
 
 export function SyncStatus(): ReactElement {

@@ -1,3 +1,5 @@
+import { common } from './common';
+
 export const sync = {
   title: 'Sync',
   switch: 'Sync this library',
@@ -11,7 +13,7 @@ export const sync = {
   unavailable: 'Sync unavailable',
   stillUsable: 'Your recipes are still on this device, and you can keep using them.',
   failures: {
-    offline: 'Needs a connection.',
+    offline: common.needsConnection,
     noServer: 'This build of the app has no server address.',
     unreachable: 'The server did not answer.',
     refused: 'The server refused this device.',
