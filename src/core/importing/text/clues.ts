@@ -14,7 +14,7 @@ export interface Clues extends Line, Traits {
 }
 
 const REMARK =
-  /^(?:\*|(?:notes?|tips?|n\.?b|p\.?s|source|quelle|bron|fuente|fonte)\.? ?[:.—-]|adapted from|recipe (?:adapted )?from|https?:|www\.)/i;
+  /^(?:\*|(?:notes?|tips?|n\.?b|p\.?s|source|quelle|bron|fuente|fonte)\.? ?[:.!—-]|adapted from|recipe (?:adapted )?from|https?:|www\.)/i;
 
 export function readClues(line: Line): Clues {
   const traits = readTraits(line.text);

@@ -16,19 +16,24 @@ const LABELS = {
   prepMin: `(?:prep(?:aration|aracion|arazione|aracao|aro|are)?|active|hands[- ]on)(?:[ -]time| in)?|(?:vorbereitung|zubereitung|arbeit|voorbereiding|bereiding)(?:s?zeit|stijd)?|voorbereiden`,
   cookMin: `(?:cooks?|cooking|bake|baking)(?:[ -]time| in)?|cuisson|coccion|cocinado|cottura|cozimento|cozedura|(?:koch|back|gar)zeit|(?:kook|oven|bak)tijd`,
   otherTime: `(?:total|totale|additional|inactive|rest|resting|chill|chilling|cooling|rise|rising|marinate|marinating)(?: time)?|ready in|time|duree|repos|reposo|riposo|(?:gesamt|ruhe)zeit|dauer|(?:tiempo|tempo|temps)(?: totale?)?|totale tijd|wachttijd`,
-  servings: `serves|servings?|yields?|makes|feeds|portions?|parts|personnes|portionen|personen|ergibt|raciones|porciones|comensales|porzioni|dosi(?: per)?|rendimento|rende|porcoes|serve|porties|portioner|porsjoner`,
+  makes: 'yields?|makes|ergibt|rendimento|rende',
+  servings: `serves|servings|feeds|portions|parts|personnes|portionen|personen|raciones|porciones|comensales|porzioni|dosi(?: per)?|porcoes|serve|porties|portioner|porsjoner`,
 };
-const KINDS = Object.keys(LABELS) as (keyof typeof LABELS)[];
+type Kind = keyof typeof LABELS;
+const KINDS = Object.keys(LABELS) as Kind[];
 const LABEL = new RegExp(
-  `(?<!\\p{L})${TIME_OF}(?:${KINDS.map(kind => `(${LABELS[kind]})`).join('|')})(?!\\p{L})`,
+  `(?<!\\p{L}|per |pro )${TIME_OF}(?:${KINDS.map(kind => `(${LABELS[kind]})`).join('|')})(?!\\p{L})`,
   'gu',
 );
 const EATERS =
-  /(?<![\d.,/])(\d{1,3})(?: ?(?:-|–|to|a|bis) ?\d{1,3})? ?(?:servings?|serving\(s\)|people|persons?|portions?|pers|personnes?|parts(?! \p{L})|personen|portion(?:en|er)|personas|raciones|porciones|comensales|persone|porzioni|pessoas|porcoes|doses|porties|porsjoner|personer|porcii|porc[ej]\p{L}*|osob\p{L}*|szemelyre|adag)(?!\p{L})/u;
+  /(?<![\d.,/]|serving: )(\d{1,3})(?: ?(?:-|–|to|a|bis) ?\d{1,3})? ?(?:servings?|serving\(s\)|people|persons?|portions?|pers|personnes?|parts(?! \p{L})|personen|portion(?:en|er)|personas|raciones|porciones|comensales|persone|porzioni|pessoas|porcoes|doses|porties|porsjoner|personer|porcii|porc[ej]\p{L}*|osob\p{L}*|szemelyre|adag)(?!\p{L})/u;
 const BEFORE_VALUE = /^[^\p{L}\p{N}]*(?:(?:about|approx|around|ca|env|environ|etwa|up to|ate|for)\b[. ]*)?/u;
-const LONGEST_FACT_LINE = 160;
-/** A line with more words than this besides its labels and values is a sentence. */
-const MOST_OTHER_WORDS = 3;
+/** Every fact holds a number; only servings are ever spelled out. */
+const MAY_STATE_FACTS = /\p{N}|^(?:serves|makes|yield|feeds)|hour/iu;
+const LONGEST_FACT_LINE = 120;
+const LONGEST_CARD_LINE = 320;
+/** A value with more words than this is a sentence. */
+const MOST_OTHER_WORDS = 4;
 
 /** "1 hr 10 mins" as 70. Cards repeat the unit for screen readers ("2 hours hrs"), and some write "20M". */
 export function readMinutes(text: string): number | null {
@@ -53,35 +58,48 @@ export function isFactLabel(text: string): boolean {
   return text.length < 30 && /^[\s:]*$/.test(foldForSearch(text).replace(LABEL, '')) && /\p{L}/u.test(text);
 }
 
+function readValue(kind: Kind, value: string): number | null {
+  if (!numberAt(value, 0)) return null;
+  return kind === 'servings' || kind === 'makes' ? countAt(value) : readMinutes(value);
+}
+
+const wordCount = (text: string): number => text.match(/\p{L}+/gu)?.length ?? 0;
+
+/** Each label of a line with the text of its value. Without a colon, "cook 5 minutes" must be brief to be a fact. */
+function labelledValues(text: string): [Kind, string][] {
+  const labels = [...text.matchAll(LABEL)];
+  const before = text.slice(0, labels[0]?.index ?? 0);
+  // "10 min prep, 20 min cook" puts each value ahead of its label.
+  const valuesLead = /^\d/.test(before) && wordCount(before) <= 2 && readMinutes(before) !== null;
+  let valueStart = 0;
+  return labels.flatMap((label, i): [Kind, string][] => {
+    const [kind, end] = [KINDS[label.slice(1).findIndex(Boolean)], label.index + label[0].length];
+    const after = text.slice(end, labels[i + 1]?.index);
+    const value = (valuesLead ? text.slice(valueStart, label.index) : after).replace(BEFORE_VALUE, '');
+    valueStart = end;
+    const isBrief = wordCount(value) <= MOST_OTHER_WORDS && (valuesLead || wordCount(before) === 0);
+    return kind && (isBrief || /^ ?:/.test(after)) ? [[kind, value]] : [];
+  });
+}
+
 /** What a line such as "Serves 4 | Prep: 10 min" states. Null when it is no such line; a total time states nothing. */
 export function readFacts(line: string): Facts | null {
-  if (line.length > LONGEST_FACT_LINE) return null;
+  const longest = line.includes(':') && !line.endsWith('.') ? LONGEST_CARD_LINE : LONGEST_FACT_LINE;
+  if (line.length > longest || !MAY_STATE_FACTS.test(line)) return null;
+  // Cards run their fields together: "5 minutesCook Time".
   const text = foldForSearch(line.replace(/(\p{Ll}(?=\p{Lu})|MIN(?:UTE)?S)/gu, '$1 '));
-  const facts: Facts = { servings: null, prepMin: null, cookMin: null };
-  const eaters = EATERS.exec(text);
-  const labels = [...text.matchAll(LABEL)];
-  const before = text.slice(0, Math.min(labels[0]?.index ?? Infinity, eaters?.index ?? Infinity));
-  if ((!eaters && labels.length === 0) || before.split(' ').length > MOST_OTHER_WORDS + 1) return null;
-
-  // "10 min prep, 20 min cook" puts each value ahead of its label.
-  const valuesLead = readMinutes(before) !== null;
-  let isStated = eaters !== null && (labels.length > 0 || text.split(' ').length <= 8);
-  labels.forEach((label, i) => {
-    if (/per $/.test(text.slice(0, label.index))) return;
-    const kind = KINDS[label.slice(1).findIndex(Boolean)];
-    const after = text.slice(label.index + label[0].length, labels[i + 1]?.index);
-    const value = valuesLead
-      ? text.slice(labels[i - 1]?.index ?? 0, label.index)
-      : after.replace(BEFORE_VALUE, '');
-    const isLabelled = /^ ?:/.test(after);
-    const isBrief = (value.match(/\p{L}+/gu) ?? []).length <= MOST_OTHER_WORDS + 1;
-    const opensLine = i > 0 || valuesLead || !/\p{L}/u.test(before);
-    if (!isLabelled && !(isBrief && opensLine)) return;
-    const hasValue = valuesLead || numberAt(value, 0) !== null;
-    const amount = !hasValue ? null : kind === 'servings' ? countAt(value) : readMinutes(value);
-    if (kind && kind !== 'otherTime') facts[kind] ??= amount;
-    isStated ||= amount !== null || (kind === 'servings' && hasValue && label[0] !== 'serve');
-  });
-  if (eaters) facts.servings ??= Number(eaters[1]) || null;
-  return isStated ? facts : null;
+  const values = new Map<Kind, number | null>();
+  for (const [kind, written] of labelledValues(text)) {
+    const value = readValue(kind, written);
+    if (value !== null || (kind === 'makes' && numberAt(written, 0)))
+      values.set(kind, values.get(kind) ?? value);
+  }
+  const eaters =
+    values.size > 0 || wordCount(text) <= MOST_OTHER_WORDS + 2 ? EATERS.exec(text)?.[1] : undefined;
+  if (values.size === 0 && !eaters) return null;
+  return {
+    servings: values.get('servings') ?? (Number(eaters) || null) ?? values.get('makes') ?? null,
+    prepMin: values.get('prepMin') ?? null,
+    cookMin: values.get('cookMin') ?? null,
+  };
 }

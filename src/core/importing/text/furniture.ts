@@ -2,8 +2,8 @@ import { CONTROL_WORDS, FILLER_WORDS, NUTRIENTS, PAGE_OPENINGS, PAGE_WORDS } fro
 import { COOKING_VERBS } from './vocabulary/kitchenWords';
 import { phraseLength, wordsOf } from './words';
 
-const PAGE_SIGNS = /[©»«›★☆]\s*$|^[©«★☆]|^(?:[#@][\p{L}_][\p{L}\d_.]* ?)+$| [»›>] .* [»›>] |^By:? ?\p{Lu}/u;
-const MAIL_HEADER = /^(?:from|to|cc|date|sent|subject|von|an|betreff|objet):|^on .{8,120} wrote:$/i;
+const PAGE_SIGNS =
+  /[©»«›★☆]\s*$|^[©«★☆]|(?:[Ff]ollow|[Tt]ag|[Mm]ention)(?: \p{L}+)? @|^(?:[#@][\p{L}_][\p{L}\d_.]* ?)+$| [»›>] .* [»›>] |^(?:By:? ?|(?:by|Por|Von|Par|Door) )\p{Lu}/u;
 const isNumber = (word: string): boolean => /^\p{N}/u.test(word);
 
 function isControl(words: readonly string[]): boolean {
@@ -27,7 +27,7 @@ function isNutrition(words: readonly string[]): boolean {
 export function isFurniture(text: string, words: readonly string[] = wordsOf(text)): boolean {
   if (!/\p{L}/u.test(text) || isControl(words) || isNutrition(words)) return true;
   if (phraseLength(words, PAGE_OPENINGS) > 0) return true;
-  if (text.length < 300 && (PAGE_SIGNS.test(text) || MAIL_HEADER.test(text))) return true;
+  if (text.length < 300 && PAGE_SIGNS.test(text)) return true;
   const first = words[0] ?? '';
   return words.some(word => PAGE_WORDS.has(word)) && !isNumber(first) && !COOKING_VERBS.has(first);
 }

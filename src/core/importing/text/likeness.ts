@@ -9,7 +9,7 @@ import {
   PERSONAL_WORDS,
   STEP_OPENERS,
 } from './vocabulary/kitchenWords';
-import { endsSentence, wordsOf } from './words';
+import { endsSentence, withoutAsides, wordsOf } from './words';
 
 /** What a line shows by itself, whatever stands around it. */
 export interface Traits {
@@ -37,6 +37,7 @@ export function openingAmount(text: string): Traits['amount'] {
   const end = rangeAt(text, 0)?.at(-1)?.end;
   if (end === undefined) return null;
   if (unitAt(text, end + Number(text[end] === ' '))) return 'measured';
+  if (/^-\p{L}/u.test(text.slice(end, end + 2))) return null;
   // "A" and "un" open more sentences than ingredients.
   return end > 2 || !/^\p{L}/u.test(text) ? 'counted' : null;
 }
@@ -50,12 +51,16 @@ export function readTraits(line: string): Traits {
   const text = line.slice(0, 400);
   const words = wordsOf(text);
   // Brackets hold asides of any length and tone, so they say little about the line.
-  const bare = text.includes('(') ? text.replace(/ ?\([^()]*\)/g, '') : text;
+  const bare = withoutAsides(text);
   const main = bare === text || !bare ? words : wordsOf(bare);
   const [first = '', last = ''] = [main[0], main.at(-1)];
   const amount = openingAmount(text);
   const verbs = main.filter(word => COOKING_VERBS.has(word)).length;
-  const commands = !amount && (COOKING_VERBS.has(first) || (last.endsWith('en') && COOKING_VERBS.has(last)));
+  const commands =
+    !amount &&
+    !(last === 'taste' && main.length < 5 && !endsSentence(line)) &&
+    main[1] !== 'of' &&
+    (COOKING_VERBS.has(first) || (last.endsWith('en') && COOKING_VERBS.has(last)));
   const namesFood = words.some(isFood);
   const isSentence = endsSentence(line) || endsSentence(bare);
   const speaksOfMethod = main.some(word => METHOD_WORDS.has(word)) || TEMPERATURE.test(bare);
@@ -90,5 +95,7 @@ export function readTraits(line: string): Traits {
     [isPersonal, -1.75],
     [isQuestion, -3],
   ]);
-  return { words, amount, commands, namesFood, isSentence, ingredient, step };
+  // A line that opens with a measure is an ingredient, however long its advice runs.
+  const floor = amount === 'measured' ? 1 : -Infinity;
+  return { words, amount, commands, namesFood, isSentence, ingredient: Math.max(ingredient, floor), step };
 }

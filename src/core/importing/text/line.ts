@@ -11,6 +11,7 @@ const INVISIBLE =
   /[\u0000-\u0008\u000E-\u001F\u007F\u00AD\u200B\u200C\u200E\u200F\u202A-\u202E\u2060-\u2064\uFEFF\uFFFC]/g;
 
 export function tidySpaces(text: string): string {
+  if (!/[^ -~¡-¬®-ſ]| {2}/.test(text)) return text.trim();
   return text
     .replace(INVISIBLE, '')
     .replace(/\s+/g, ' ')
@@ -27,7 +28,7 @@ export function toLines(source: readonly SourceLine[]): Line[] {
     const { text, marker } = stripMarker(whole);
     const isBlank = marker !== 'number' && !/[\p{L}\p{N}]/u.test(text);
     if (!isBlank) {
-      const hasGap = lines.length > 0 && (isAfterBlank || gapBefore);
+      const hasGap = lines.length > 0 && (isAfterBlank || gapBefore === true);
       lines.push({
         text,
         marker: marker ?? listItem ?? null,
@@ -44,7 +45,7 @@ export function toLines(source: readonly SourceLine[]): Line[] {
 }
 
 /** `next` as the continuation of `line`. A doubt about an amount outranks one about a role. */
-export function joined(line: Line, next: Line, text = `${line.text} ${next.text}`): Line {
+export function joined(line: Line, next: Line): Line {
   const doubt = line.doubt?.reason === 'amount' ? line.doubt : (next.doubt ?? line.doubt);
-  return { ...line, text: line.text ? text : next.text, doubt, width: next.width };
+  return { ...line, text: line.text ? `${line.text} ${next.text}` : next.text, doubt, width: next.width };
 }

@@ -7,6 +7,7 @@ const LINK = /\[([^[\]]{1,300})\]\((?:[^()\s]|\([^()\s]{0,100}\)){0,600}(?: "[^"
 const STYLED = /(?<![\p{L}\p{N}*\\])(\*{1,3}|_{1,3}|`)(?![\s*_])([^*_`]{1,400})(?<!\s)\1(?![\p{L}\p{N}*])/gu;
 const TAG =
   /<\/?(?:a|b|i|u|p|br|em|strong|span|div|img|sup|sub|small|li|ul|ol)\b[^<>]{0,300}>|<!--[^<>]{0,300}-->/gi;
+const TABLE_RULE = /^\|? ?:?-{3,80}:? ?\|[ |:-]*$/;
 const FRONT_MATTER_FIELD = /^([\w -]{1,20}): ?["']?(.*?)["']?$/;
 const KEPT_FIELD = /serv|yield|time|source|url/i;
 const LONGEST_FRONT_MATTER = 40;
@@ -16,7 +17,7 @@ function withoutStyling(text: string): string {
   const cells = text.startsWith('|') && text.endsWith('|') ? text.replaceAll('|', ' ') : text;
   const plain = cells.replace(IMAGE, '').replace(TAG, '');
   // A credit keeps its address, which becomes the recipe's source.
-  return (/^\W*(?:source|from|adapted|via)/i.test(plain) ? plain.replaceAll('](', '] (') : plain)
+  return (/^\W*(?:source|from|adapted|via|original)/i.test(plain) ? plain.replaceAll('](', '] (') : plain)
     .replace(LINK, '$1')
     .replace(STYLED, '$2')
     .replace(STYLED, '$2')
@@ -40,7 +41,8 @@ function readFrontMatter(lines: readonly string[]): [SourceLine[], number] {
 /** Turns Markdown's headings into emphasis and drops the rest of its markup. Other text passes through. */
 export function readMarkdown(lines: readonly string[]): SourceLine[] {
   const [fields, start] = readFrontMatter(lines);
-  const body = lines.slice(start).flatMap((line): SourceLine[] => {
+  const body = lines.slice(start).flatMap((line, i): SourceLine[] => {
+    if (line.includes('|') && TABLE_RULE.test(lines[start + i + 1] ?? '')) return [];
     const [, hashes, heading] = HEADING.exec(line) ?? [];
     if (heading) {
       const text = withoutStyling(heading.replace(/ #{1,6}$/, ''));

@@ -30,6 +30,19 @@ function isStepParagraph({ text, marker, emphasis }: Line): boolean {
   return isProse && !marker && !emphasis && !readHeading(text) && !isFurniture(text);
 }
 
+/** Bullets between two numbered steps are details of the first, however much they look like ingredients. */
+export function markSubSteps(lines: readonly Line[]): Line[] {
+  const marked = [...lines];
+  let lastNumber = -1;
+  lines.forEach((line, i) => {
+    if (line.marker === 'number' && lastNumber >= 0) {
+      for (let at = lastNumber + 1; at < i; at += 1) marked[at] = { ...lines[at]!, marker: 'number' };
+    }
+    if (line.marker !== 'bullet') lastNumber = line.marker ? i : -1;
+  });
+  return marked;
+}
+
 /** Gives a numbered step the paragraphs that stand between it and the next number. */
 export function joinStepParagraphs(lines: readonly Line[]): Line[] {
   const steps: Line[] = [];
@@ -45,7 +58,7 @@ export function joinStepParagraphs(lines: readonly Line[]): Line[] {
       namesSteps = true;
       if (!isSectionHeading(line.text)) line = { ...line, text: `${line.text}:` };
     }
-    steps.push(ahead.slice(0, count).reduce((step, paragraph) => joined(step, paragraph), line));
+    steps.push(ahead.slice(0, count).reduce(joined, line));
     i += count;
   }
   return steps;

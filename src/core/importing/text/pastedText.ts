@@ -11,6 +11,16 @@ const SENT_AT = `(?:${DATE},? ${CLOCK}|${CLOCK}(?:, ${DATE})?)`;
 const CHAT_STAMP = new RegExp(String.raw`^(?:\[${SENT_AT}\]|${DATE},? ${CLOCK} -) [^:]{1,40}: ?`, 'i');
 const TRAILING_HASHTAGS = /(?: #\p{L}[\p{L}\d_]{1,40}){1,40}$/u;
 
+const MAIL_HEADER = /^\*?(?:from|to|cc|date|sent|subject|von|an|gesendet|betreff|de|objet|envoyé) ?:/i;
+const REPLY_LINE =
+  /^(?:on|le|am|el|il|em|op) .{0,40}\d.{0,120} (?:wrote|a écrit|schrieb.{0,80}|escribió|ha scritto|escreveu|schreef.{0,80}) ?:$/i;
+
+/** A lone "From: Gran" is a credit, and a subject may name the recipe. */
+function withoutMailHeader(line: string, i: number, lines: readonly string[]): string {
+  const isHeader = MAIL_HEADER.test(line) && [i - 1, i + 1].some(near => MAIL_HEADER.test(lines[near] ?? ''));
+  return (isHeader && !/^subject/i.test(line)) || REPLY_LINE.test(line) ? '' : line;
+}
+
 function withoutHashtags(line: string): string {
   return line.includes(' #') && line.length < 3000 ? line.replace(TRAILING_HASHTAGS, '') : line;
 }
@@ -20,5 +30,5 @@ export function readPastedText(text: string): SourceLine[] {
   const lines = text
     .split(LINE_END)
     .map(line => withoutHashtags(tidySpaces(line).replace(QUOTING, '').replace(CHAT_STAMP, '')));
-  return readMarkdown(lines);
+  return readMarkdown(lines.map(withoutMailHeader));
 }

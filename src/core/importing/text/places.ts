@@ -11,6 +11,8 @@ export interface Layout {
   headings: ReadonlySet<Heading['kind']>;
   /** It writes "2 Red Onions", so capitals do not set a line apart. */
   capitalisesItems: boolean;
+  /** More than one line ends in a colon, so "Pancakes:" at the top is a section and not the title. */
+  hasSections: boolean;
   /** How often each line occurs, in lower case. */
   repeats: ReadonlyMap<string, number>;
 }
@@ -44,6 +46,7 @@ export function readLayout(lines: readonly Clues[]): Layout {
   return {
     isPage: furniture >= PAGE_FURNITURE || (furniture > 0 && lines.length > PAGE_LINES),
     headings,
+    hasSections: lines.filter(line => line.text.endsWith(':') && !line.heading).length > 1,
     capitalisesItems:
       measured.filter(line => / \p{Lu}\p{Ll}{2}/u.test(line.text)).length > measured.length / 2,
     repeats,
@@ -58,6 +61,7 @@ function opensPart({ line: { heading, marker }, following: [next], under }: Plac
 
 export function toPlaces(lines: readonly Clues[], layout: Layout): Place[] {
   let under: Place['under'] = null;
+  let numbered = 0;
   return lines.map((line, i) => {
     const place = {
       line,
@@ -66,7 +70,11 @@ export function toPlaces(lines: readonly Clues[], layout: Layout): Place[] {
       under,
       layout,
     };
-    if (line.heading && opensPart(place)) under = line.heading.kind;
+    if (line.heading && opensPart(place)) [under, numbered] = [line.heading.kind, 0];
+    if (line.marker === 'number') numbered += 1;
+    // On a page, numbered steps end with their last number.
+    const isLastNumber = numbered > 1 && !place.following.some(other => other.marker);
+    if (layout.isPage && under === 'steps' && isLastNumber) under = 'notes';
     return place;
   });
 }

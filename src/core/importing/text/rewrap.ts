@@ -1,24 +1,29 @@
 import { readFacts } from './facts';
 import { readHeading } from './headings';
-import { isFood, openingAmount } from './likeness';
+import { isFood, openingAmount, readTraits } from './likeness';
 import { joined, type Line } from './line';
 import { SECTION_OPENINGS } from './vocabulary/headingPhrases';
 import { COOKING_VERBS, INGREDIENT_REMARKS, JOINING_WORDS } from './vocabulary/kitchenWords';
-import { endsSentence, phraseLength, startsLowerCase, wordSet, wordsOf } from './words';
+import { endsSentence, phraseLength, startsLowerCase, withoutAsides, wordSet, wordsOf } from './words';
 
 /** No column is narrower or wider than this, in characters. */
 const NARROWEST = 24;
 const WIDEST = 125;
 /** Letters differ in width, so a line of print that is nearly as long as the longest may be full. */
 const FULL = 0.88;
+const FULL_AT_SENTENCE_END = 0.97;
+/** A line this much longer than its column was not wrapped at all. */
+const OVERRUN = 1.3;
 /** A hyphen after one of these belongs to the word; after anything else a printer broke the word there. */
 const COMPOUND_STARTS = wordSet(`
   all bite deep extra flat full gluten half high low medium non oven pre re room self semi stir sugar sun well whole
   one two three four five`);
 
-const isProse = (text: string): boolean => /^\p{Lu}/u.test(text) && openingAmount(text) !== 'measured';
+/** A line this long that runs on in lower case was wrapped, whatever word it ends in. */
+const SURELY_PROSE = 45;
 
-function dangles(text: string): boolean {
+/** Whether a line stops where no line of a recipe can: at "and", a comma, a hyphen or inside brackets. */
+export function dangles(text: string): boolean {
   const tail = text.slice(-80);
   const lastWord = / (\p{Ll}+)$/u.exec(tail.slice(-10))?.[1] ?? '';
   return (
@@ -34,59 +39,100 @@ const mayFollow = (next: Line): boolean => !next.gapBefore && !next.marker && !n
 function breaksMidSentence(line: Line, next: Line): boolean {
   if (!mayFollow(next) || line.width < NARROWEST || line.width > WIDEST || !startsLowerCase(next.text))
     return false;
-  if (endsSentence(line.text) || line.text.endsWith(':')) return false;
-  return dangles(line.text) || (endsSentence(next.text) && openingAmount(line.text) === null);
+  if (
+    endsSentence(line.text) ||
+    line.text.endsWith(':') ||
+    phraseLength(wordsOf(next.text), SECTION_OPENINGS) > 0
+  )
+    return false;
+  if (dangles(line.text) && !line.text.endsWith('-')) return true;
+  const isProse = openingAmount(line.text) === null && (/\p{Lu}/u.test(line.text) || line.marker !== null);
+  return isProse && (endsSentence(next.text) || line.width >= SURELY_PROSE);
 }
 
-/** For each line, the width that its text was wrapped at, or Infinity. Columns differ, so each block is measured alone. */
-function wrapWidths(lines: readonly Line[]): number[] {
-  const blocks: { size: number; widest: number; isWrapped: boolean }[] = [];
+/** The width that lines were wrapped at, or Infinity. A few lines may overrun it, as links and later edits do. */
+function wrapWidth(lines: readonly Line[], breaks: readonly number[]): number {
+  const width = [...breaks].sort((a, b) => a - b)[Math.floor(breaks.length * 0.75)] ?? Infinity;
+  const longer = lines.filter(line => line.width > width * OVERRUN && !line.text.includes('://'));
+  return longer.length < breaks.length ? width : Infinity;
+}
+
+/** For each line, the width of its column. Columns differ, so each block between gaps is measured alone if it can be. */
+function columnWidths(lines: readonly Line[]): number[] {
+  const blocks: { lines: Line[]; breaks: number[] }[] = [];
   lines.forEach((line, i) => {
-    const last = blocks.at(-1);
-    const block = last && !line.gapBefore ? last : { size: 0, widest: 0, isWrapped: false };
-    if (block !== last) blocks.push(block);
-    const next = lines[i + 1];
-    block.size += 1;
-    if (!line.text.includes('://')) block.widest = Math.max(block.widest, line.width);
-    block.isWrapped ||= next !== undefined && breaksMidSentence(line, next);
+    if (i === 0 || line.gapBefore) blocks.push({ lines: [], breaks: [] });
+    const [block, next] = [blocks.at(-1), lines[i + 1]];
+    block?.lines.push(line);
+    if (next && breaksMidSentence(line, next)) block?.breaks.push(line.width);
   });
-  const widest = (some: typeof blocks): number =>
-    some.reduce((most, block) => Math.max(most, block.widest), 0);
-  const pageWidth = widest(blocks.filter(block => block.isWrapped));
-  const isPageWrapped = pageWidth > 0 && pageWidth <= WIDEST && pageWidth >= widest(blocks) * FULL;
-  return blocks.flatMap(({ size, widest, isWrapped }) => {
-    const width = isWrapped && widest <= WIDEST ? widest : isPageWrapped ? pageWidth : Infinity;
-    return Array<number>(size).fill(width);
+  const pageWidth = wrapWidth(
+    lines,
+    blocks.flatMap(block => block.breaks),
+  );
+  return blocks.flatMap(block => {
+    const width = block.breaks.length > 0 ? wrapWidth(block.lines, block.breaks) : pageWidth;
+    return block.lines.map(() => width);
   });
+}
+
+/** One ingredient without a bullet, so that the next line is most likely another. */
+function isLoneIngredient({ text, marker }: Line): boolean {
+  if (marker || withoutAsides(text).split(/[,;] /).filter(openingAmount).length > 1) return false;
+  const { ingredient, step, amount } = readTraits(text);
+  return amount === 'measured' || (ingredient > 0 && (amount !== null || step < 0));
+}
+
+function continuesIngredient(last: Line, next: Line, isFull: boolean): boolean {
+  const words = wordsOf(next.text);
+  if (openingAmount(next.text)) return dangles(last.text) && !/[,-]$/.test(last.text);
+  if (dangles(last.text)) return !last.text.endsWith(',') || !isFood(words[0] ?? '');
+  if (/^\(.*\)$/.test(next.text)) return true;
+  const isRemark = INGREDIENT_REMARKS.has(words[0] ?? '') || JOINING_WORDS.has(words[0] ?? '');
+  // "2 cups finely chopped" has yet to name its food.
+  const lacksFood = !wordsOf(last.text).some(isFood) && /(?:ed|ly|ful|spoons?|cups?)$/.test(last.text);
+  return (
+    isFull &&
+    startsLowerCase(next.text) &&
+    (lacksFood || (!words.some(isFood) && (isRemark || words.length < 5)))
+  );
 }
 
 /** Whether `next` goes on from `last`, the latest line of a paragraph that opened with `first`. */
 function continues(first: Line, last: Line, next: Line, width: number): boolean {
   if (!mayFollow(next) || first.emphasis) return false;
-  const isFull = last.width + 1 + `${next.text} `.indexOf(' ') > width * FULL;
-  const isLower = startsLowerCase(next.text);
-  const isOpen = dangles(last.text);
+  const isEnded = endsSentence(last.text) || last.text.endsWith(':');
+  // After a full stop the line may have ended by choice, unless a marker opens each paragraph.
+  const room = isEnded && !first.marker ? width * FULL_AT_SENTENCE_END : width * FULL;
+  const overruns = !first.marker && last.width > width * OVERRUN;
+  const isFull = !overruns && last.width + 1 + `${next.text} `.indexOf(' ') > room;
+  const [isLower, isOpen] = [startsLowerCase(next.text), dangles(last.text)];
   if (!isFull && !isOpen && !isLower && !next.text.startsWith('(')) return false;
-  const words = wordsOf(next.text);
-  const isLabel = !isLower && (next.text.endsWith(':') || readFacts(next.text) !== null);
-  if (readHeading(next.text, words)?.exact && !endsSentence(next.text)) return false;
-  if (isLabel && !isOpen) return false;
 
-  if (openingAmount(first.text) && first.marker !== 'number' && !first.marker) {
-    if (openingAmount(next.text)) return isOpen && !last.text.endsWith(',');
-    const opening = words[0] ?? '';
-    const addsRemark = !words.some(isFood) && (INGREDIENT_REMARKS.has(opening) || opening.endsWith('ed'));
-    if (isOpen) return !last.text.endsWith(',') || !isFood(opening);
-    return /^\(.*\)$/.test(next.text) || (isFull && isLower && (addsRemark || !words.some(isFood)));
-  }
-  if (isFull) return first.marker !== null || !endsSentence(last.text) || width > 0;
-  if (endsSentence(last.text) || last.text.endsWith(':')) return false;
-  if (isOpen) return isLower || (last.width >= NARROWEST && !openingAmount(next.text));
+  const words = wordsOf(next.text);
+  const runsOn =
+    endsSentence(next.text) || (isLower && (isOpen || isFull) && !isEnded && !next.text.endsWith(':'));
+  if (!runsOn && readHeading(next.text, words)?.exact) return false;
+  if (!isOpen && !isLower && (next.text.endsWith(':') || readFacts(next.text))) return false;
+  if (isLoneIngredient(first)) return continuesIngredient(last, next, isFull);
+  if (isFull) return true;
+  if (isEnded) return false;
+  if (isOpen)
+    return (
+      isLower || (last.width >= NARROWEST && !openingAmount(next.text) && !COOKING_VERBS.has(words[0] ?? ''))
+    );
   const opensAnew = phraseLength(words, SECTION_OPENINGS) > 0 || COOKING_VERBS.has(words[0] ?? '');
-  return isLower && last.width >= NARROWEST && isProse(first.text) && endsSentence(next.text) && !opensAnew;
+  return (
+    isLower &&
+    last.width >= NARROWEST &&
+    !startsLowerCase(first.text) &&
+    endsSentence(next.text) &&
+    !opensAnew
+  );
 }
 
-function joinText(before: string, after: string): string {
+/** Joins two lines, and mends a word that was broken between them. */
+export function joinText(before: string, after: string): string {
   const broken = /([\p{L}\d]+)-$/u.exec(before.slice(-20))?.[1];
   if (!broken) return `${before} ${after}`;
   const isCompound =
@@ -94,16 +140,24 @@ function joinText(before: string, after: string): string {
   return (isCompound ? before : before.slice(0, -1)) + after;
 }
 
+function joinParagraph(parts: readonly [Line, ...Line[]]): Line {
+  if (parts.length === 1) return parts[0];
+  // Each seam is mended apart, as mending the growing whole would read it again for every line.
+  const text = parts.map(({ text }, i) => {
+    const next = parts[i + 1]?.text;
+    return next ? joinText(text, next).slice(0, -next.length) : text;
+  });
+  return { ...parts.reduce(joined), text: text.join('') };
+}
+
 /** Rejoins lines that a mail program, a printer or a narrow column broke. */
 export function rejoinWrapped(lines: readonly Line[]): Line[] {
-  const widths = wrapWidths(lines);
+  const widths = columnWidths(lines);
   const paragraphs: [Line, ...Line[]][] = [];
   lines.forEach((line, i) => {
     const [open, last] = [paragraphs.at(-1), lines[i - 1]];
     if (open && last && continues(open[0], last, line, widths[i] ?? Infinity)) open.push(line);
     else paragraphs.push([line]);
   });
-  return paragraphs.map(parts =>
-    parts.reduce((line, next) => joined(line, next, joinText(line.text, next.text))),
-  );
+  return paragraphs.map(joinParagraph);
 }

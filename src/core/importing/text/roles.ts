@@ -2,6 +2,7 @@ import { bestTotals, type Move } from './bestPath';
 import type { Clues } from './clues';
 import { type Layout, type List, type Place, toPlaces } from './places';
 import {
+  breakPoints,
   readAsInterlude,
   readAsListHeading,
   readAsOpening,
@@ -77,11 +78,12 @@ const USUAL_ORDER: Order = [
   ['between', 'stepsHeading', 0],
   ['between', 'steps', -0.5],
   ['stepsHeading', 'steps', 0],
-  ['steps', 'steps', -6],
+
   ['steps', 'after', -0.5],
 ];
 /** A writer may give each component its own two lists. On a page, a second list is another recipe or a menu. */
 const FREE_ORDER: Order = [
+  ['steps', 'steps', -6],
   ['before', 'earlyHeading', -6],
   ['before', 'earlySteps', -6],
   ['earlyHeading', 'earlySteps', 0],
@@ -90,7 +92,7 @@ const FREE_ORDER: Order = [
   ['between', 'ingredientsHeading', -6],
   ['between', 'ingredients', -10],
   ['steps', 'ingredientsHeading', -6],
-  ['steps', 'ingredients', -7],
+  ['steps', 'ingredients', -5],
 ];
 const CLOSE_CALL = 0.75;
 
@@ -113,12 +115,12 @@ const FREE_MOVES = movesOf([...USUAL_ORDER, ...FREE_ORDER]);
 
 /** Chooses the roles that make the best reading of the whole text. */
 export function placeLines(lines: readonly Clues[], layout: Layout): PlacedLine[] {
-  const readings = toPlaces(lines, layout).map(place =>
-    Object.values(PARTS).flatMap(part => part.read(place)),
-  );
+  const places = toPlaces(lines, layout);
+  const readings = places.map(place => Object.values(PARTS).flatMap(part => part.read(place)));
   const totals = bestTotals(
     readings.map(row => row.map(reading => reading.points)),
     layout.isPage ? PAGE_MOVES : FREE_MOVES,
+    places.map(breakPoints),
   );
   return lines.map((line, i) => {
     const row = totals[i]!;

@@ -28,7 +28,8 @@ function ingredientSection({ line, previous, following, layout }: Place): number
     isFood(word) && following.some(item => item.amount && item.words.includes(word));
   return weigh([
     [true, -0.5],
-    [!next?.amount, -1.5],
+    [!next?.amount, -2.5],
+    [text.endsWith(')'), -1],
     [DISH_PARTS.has(last) || DISHES.has(last), 1.5],
     [words.length > 1 && DISH_PARTS.has(words[0] ?? ''), 1.5],
     [words.length > 1 && isTitleCase(text) && !layout.capitalisesItems, 1.5],
@@ -50,12 +51,18 @@ function stepSection({ line, previous, following: [next] }: Place): number {
   ]);
 }
 
+export function leadsItems(list: List, { following: [next] }: Place): boolean {
+  if (!next) return false;
+  return list === 'steps'
+    ? next.step > 0.5 || next.marker === 'number'
+    : next.ingredient > (next.marker === 'bullet' ? -1 : 0);
+}
+
 /** Evidence that a line names a section of a list, to set against the evidence that it is an item. */
 export function sectionPoints(list: List, place: Place): number {
   const { line, previous } = place;
   const [next] = place.following;
   if (!next || next.heading?.exact || next.isFurniture) return -Infinity;
-  const leadsItems = list === 'steps' ? next.step > 0.5 || next.marker === 'number' : next.ingredient > 0;
   const isDeclared = declaresSection(line) || line.heading?.kind === list;
   const isName =
     !line.amount && !line.isSentence && line.words.length <= MOST_WORDS && line.text.length <= LONGEST_NAME;
@@ -64,7 +71,7 @@ export function sectionPoints(list: List, place: Place): number {
   return (
     (isDeclared ? 3.5 : undeclared(place)) +
     weigh([
-      [!leadsItems, -2],
+      [!leadsItems(list, place), -2],
       [line.marker, -1.5],
       // A heading is written unlike the items around it.
       [!line.marker && next.marker, 1],

@@ -2,18 +2,24 @@ import { findLink } from '@/core/links';
 import { isSectionHeading } from '@/core/sectionHeading';
 import type { ImportedLine, ImportedRecipe, SourceLine } from '../types';
 import { readClues } from './clues';
-import type { Facts } from './facts';
+import { type Facts, readFacts } from './facts';
 import { joinFragments } from './fragments';
 import { toLines } from './line';
+import { mentionedIngredients } from './mentions';
 import { collectNotes } from './notes';
 import { readPastedText } from './pastedText';
-import { joinStepParagraphs, markBareNumbers } from './numbering';
+import { joinStepParagraphs, markBareNumbers, markSubSteps } from './numbering';
 import { type List, readLayout } from './places';
 import { rejoinWrapped } from './rewrap';
 import { type PlacedLine, placeLines } from './roles';
 import { findTitle } from './title';
+import { titleText } from './titleText';
+import { unfold } from './unfold';
 
 export const LONGEST_PASTED_TEXT = 200_000;
+
+/** In order, they turn lines as written into lines that each hold one thing. */
+const REPAIRS = [joinFragments, markBareNumbers, rejoinWrapped, unfold, markSubSteps, joinStepParagraphs];
 
 function toDraftLine({ text, role, doubt, isCloseCall }: PlacedLine): ImportedLine {
   const shown = role === 'section' && !isSectionHeading(text) ? `${text.replace(/ ?[-–—:]$/, '')}:` : text;
@@ -29,12 +35,18 @@ function listOf(lines: readonly PlacedLine[], list: List): ImportedLine[] {
 function nearestFact(lines: readonly PlacedLine[], name: keyof Facts): number | null {
   const listStart = lines.findIndex(line => line.list);
   let [value, nearest]: [number | null, number] = [null, Infinity];
-  lines.forEach(({ facts, role }, i) => {
-    const distance = Math.abs(i - listStart);
-    if (facts?.[name] != null && role === 'skipped' && distance < nearest)
-      [value, nearest] = [facts[name], distance];
+  lines.forEach(({ facts, role, text }, i) => {
+    if (facts?.[name] == null || role !== 'skipped') return;
+    // "Yield: 2 pizzas" stands in for servings only where none are given.
+    const distance = Math.abs(i - listStart) + (/^(?:yield|makes)/i.test(text) ? 3 : 0);
+    if (distance < nearest) [value, nearest] = [facts[name], distance];
   });
   return value;
+}
+
+/** Cookbooks end the last step with "Serves 6." */
+function closingServings(steps: readonly ImportedLine[]): number | null {
+  return readFacts(steps.at(-1)?.text.split('. ').at(-1) ?? '')?.servings ?? null;
 }
 
 function findSource(lines: readonly PlacedLine[]): string | null {
@@ -47,18 +59,17 @@ function findSource(lines: readonly PlacedLine[]): string | null {
 
 /** Gives each line a role. Pasted text, recognised images and pages without markup all end here. */
 export function splitLines(source: readonly SourceLine[]): ImportedRecipe {
-  const clues = joinStepParagraphs(rejoinWrapped(markBareNumbers(joinFragments(toLines(source))))).map(
-    readClues,
-  );
+  const clues = REPAIRS.reduce((lines, repair) => repair(lines), toLines(source)).map(readClues);
   const layout = readLayout(clues);
   const lines = placeLines(clues, layout);
   const title = findTitle(lines, layout);
+  const steps = listOf(lines, 'steps');
   return {
-    title: lines[title]?.text ?? '',
+    title: titleText(lines[title]?.text ?? ''),
     ingredients: listOf(lines, 'ingredients'),
-    steps: listOf(lines, 'steps'),
+    steps,
     notes: collectNotes(lines, title, layout),
-    servings: nearestFact(lines, 'servings'),
+    servings: nearestFact(lines, 'servings') ?? closingServings(steps),
     prepMin: nearestFact(lines, 'prepMin'),
     cookMin: nearestFact(lines, 'cookMin'),
     sourceUrl: findSource(lines),
@@ -67,5 +78,8 @@ export function splitLines(source: readonly SourceLine[]): ImportedRecipe {
 }
 
 export function splitText(text: string): ImportedRecipe {
-  return splitLines(readPastedText(text));
+  const recipe = splitLines(readPastedText(text));
+  return recipe.ingredients.length > 0
+    ? recipe
+    : { ...recipe, ingredients: mentionedIngredients(recipe.steps) };
 }

@@ -3,18 +3,29 @@ import { weigh } from './evidence';
 import { isFood } from './likeness';
 import type { Layout } from './places';
 import type { PlacedLine } from './roles';
+import { nameInPassing } from './titleText';
 import { DISHES, JOINING_WORDS, METHOD_WORDS, TOOLS } from './vocabulary/kitchenWords';
 import { isTitleCase, startsLowerCase } from './words';
 
 /** How far above and below the first list the title is looked for, in lines. */
 const REACH = 400;
-const MOST_WORDS = 18;
+const MOST_WORDS = 24;
+const GREETING =
+  /^(?:hi|hey|hello|dear|hiya|ok|sure|bonjour|salut|hallo|liebe|hola|ciao|olá|hoi)\b(?:[,!]|.{0,20}[,!]$|$)/i;
 /** With less evidence than this, no title is better than a wrong one. */
 const LEAST_POINTS = 0;
 
 function mayBeTitle(line: PlacedLine): boolean {
   if (line.list || line.text.length > LIMITS.titleLength || line.words.length > MOST_WORDS) return false;
-  if (line.heading?.exact || line.facts || line.isRemark || !/\p{L}{2}/u.test(line.text)) return false;
+  if (nameInPassing(line.text)) return true;
+  if (
+    line.heading?.exact ||
+    GREETING.test(line.text) ||
+    line.facts ||
+    line.isRemark ||
+    !/\p{L}{2}/u.test(line.text)
+  )
+    return false;
   return line.emphasis === 'title' || !line.isFurniture;
 }
 
@@ -23,6 +34,7 @@ const keyWords = ({ words }: PlacedLine): string[] =>
 
 /** What the line's own wording says. */
 function shapePoints(line: PlacedLine, words: readonly string[]): number {
+  if (nameInPassing(line.text)) return 2;
   const last = words.at(-1) ?? '';
   return weigh([
     [line.emphasis === 'title', 12],
@@ -31,9 +43,10 @@ function shapePoints(line: PlacedLine, words: readonly string[]): number {
     [words.length > 1 && isTitleCase(line.text), 1],
     [words.length < 2, -1],
     [line.words.length > 10, -2.5],
+    [line.isSentence && line.words.length > 8, -8],
     [startsLowerCase(line.text), -1.5],
     [line.isSentence || line.text.endsWith(','), -4],
-    [/[:|»›>/]/.test(line.text), -2],
+    [/[:|»›>/]./.test(line.text), -2],
     [/\d/.test(line.text), -1.5],
     [line.heading, -3.5],
     [line.marker, -1],

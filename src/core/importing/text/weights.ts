@@ -1,7 +1,9 @@
 import { weigh } from './evidence';
+import { isFood } from './likeness';
 import type { List, Place } from './places';
-import { declaresSection, sectionPoints } from './sections';
-import { startsLowerCase } from './words';
+import { declaresSection, leadsItems, sectionPoints } from './sections';
+import { nameInPassing } from './titleText';
+import { isTitleCase, startsLowerCase } from './words';
 
 // A line outside both lists scores 0, so each figure here is what a line gains or loses by joining a list.
 
@@ -20,17 +22,33 @@ export interface Reading {
 export const skipped = (points: number): Reading => ({ role: 'skipped', points });
 
 /** Most texts open with their title, which may well look like an ingredient or a section. */
-export function readAsOpening({ line, previous, following: [next] }: Place): Reading {
-  const isListed = line.marker === 'number' || (line.marker && next?.marker && !next.gapBefore);
-  if (previous || isListed || line.amount === 'measured' || line.text.endsWith(':') || line.heading?.exact)
+export function readAsOpening({ line, previous, following: [next], layout }: Place): Reading {
+  if (previous || line.heading?.exact || line.amount === 'measured' || line.marker === 'number')
     return skipped(0);
-  if (line.amount) return skipped(next?.gapBefore && !line.marker && line.words.length > 2 ? 4 : 0);
-  return skipped(line.commands && (line.isSentence || line.step > 2) ? 0 : 5);
+  const runsOn = next !== undefined && !next.gapBefore;
+  const opensList =
+    (line.marker && next?.marker && runsOn) ||
+    (line.amount &&
+      (line.words.length < 3 || (runsOn && (layout.capitalisesItems || !isTitleCase(line.text))))) ||
+    (runsOn && !next.amount && line.words.every(isFood) && next.words.every(isFood)) ||
+    (line.commands && (line.isSentence || line.step > 2)) ||
+    (line.text.endsWith(':') && layout.hasSections);
+  return skipped(opensList ? 0 : 7);
 }
 
 /** The lists stand near each other, and another recipe's heading seldom parts them. */
 export function readAsInterlude({ line }: Place): Reading {
   return skipped(line.heading?.exact && line.heading.kind === 'ingredients' ? -3 : -0.1);
+}
+
+/** What it costs to start a new part at this line: a list seldom ends between two lines that look alike. */
+export function breakPoints({ line, previous, under, layout }: Place): number {
+  if (!previous || line.gapBefore || line.isFurniture || line.facts || previous.facts || line.heading)
+    return 0;
+  if (line.marker) return line.marker === previous.marker ? -2 : 0;
+  if (line.isSentence || previous.isSentence || previous.heading || previous.emphasis) return 0;
+  if (!layout.isPage) return -1.5;
+  return under === 'ingredients' && previous.ingredient > 0 ? -0.75 : 0;
 }
 
 export function readAsListHeading(list: List, { line, layout }: Place): Reading {
@@ -41,12 +59,13 @@ export function readAsListHeading(list: List, { line, layout }: Place): Reading 
   return { role: isSection ? 'section' : 'skipped', points: 3 };
 }
 
-function stylePoints(style: Style, { line, previous }: Place): number {
+function stylePoints(style: Style, { line, previous, following: [next], layout }: Place): number {
   if (line.marker) return line.marker === style ? 1.5 : -2;
   if (style === 'number' || style === 'bullet') return -3.5;
   // The first item may follow its heading at any distance.
   if (!previous || previous.heading || previous.isFurniture || declaresSection(previous)) return 0.5;
-  return Boolean(line.gapBefore) === (style === 'spaced') ? 0.5 : -1.5;
+  const opensBlock = !layout.isPage && next && !next.gapBefore;
+  return (style === 'spaced' ? line.gapBefore : !line.gapBefore || opensBlock) ? 0.5 : -1.5;
 }
 
 /** Where a text has headings, they are believed. Where it is a page, a line must earn its place. */
@@ -65,6 +84,7 @@ function itemPoints(list: List, { line, layout }: Place): number {
       [line.marker === 'number', list === 'steps' ? 1.5 : -1],
       [line.isRemark, -4],
       [line.emphasis, -2],
+      [list === 'ingredients' && isBare && startsLowerCase(line.text), 0.5],
       // A button in a language whose words are not known.
       [
         layout.isPage && isBare && !line.isSentence && line.words.length < 6 && !startsLowerCase(line.text),
@@ -75,9 +95,11 @@ function itemPoints(list: List, { line, layout }: Place): number {
 }
 
 /** What a list passes over, and at what cost. */
-function readAsIntruder(list: List, { line, layout }: Place, item: number): Reading | null {
+function readAsIntruder(list: List, { line, previous, under, layout }: Place, item: number): Reading | null {
   const { heading, marker } = line;
   if (heading?.exact) return skipped(heading.kind === list ? -1 : -12);
+  if (under === null && !previous?.amount && nameInPassing(line.text) && !layout.hasSections)
+    return skipped(-3);
   // "Cook 10 minutes" is a fact above the lists, and a step among the steps.
   const isStep = list === 'steps' && line.commands && !/:|time/i.test(line.text);
   if (line.facts && !isStep) return skipped(list === 'steps' ? -2 : -0.5);
@@ -98,11 +120,13 @@ export function readInList(list: List, place: Place): Reading[] {
   const intruder = readAsIntruder(list, place, asItem);
   if (intruder) return STYLES.map(() => intruder);
   const [section, context] = [sectionPoints(list, place), contextPoints(list, place)];
+  // A section's name says little about whether a list is there at all.
+  const sectionGain = Math.min(section, leadsItems(list, place) ? 0.5 : -1.5);
   return STYLES.map(style => {
     const item = asItem + stylePoints(style, place);
     const isCloseCall = Math.abs(section - item) < 0.5;
-    // A section's name says little about whether a list is there at all.
-    if (section > item) return { role: 'section', points: Math.min(section, 0.5) + context, isCloseCall };
+
+    if (section > item) return { role: 'section', points: sectionGain + context, isCloseCall };
     return item < -3 ? skipped(-3) : { role: 'item', points: item + context, isCloseCall };
   });
 }

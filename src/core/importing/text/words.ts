@@ -44,3 +44,7 @@ export function startsLowerCase(text: string): boolean {
 export function isTitleCase(text: string): boolean {
   return /^\p{Lu}/u.test(text) && !/ (?!with )\p{Ll}{4}/u.test(text);
 }
+
+export function withoutAsides(text: string): string {
+  return text.includes('(') ? text.replace(/ ?\([^()]{0,300}\)/g, '') : text;
+}

@@ -6,7 +6,8 @@ export const CONTROL_WORDS = wordSet(`
   jump skip content menu search home login log sign submit close next previous back top more less read see show hide
   view all add added copy copied link email mail tweet recipe recipes video watch photo photos image images scale
   units unit us customary metric imperial original convert cups grams x cook mode shopping list cart basket
-  favorites favourites shop buy get ingredients deselect select follow yet ad gallery card collection planner
+  favorites favourites shop buy get ingredients deselect select follow yet ad gallery card collection planner nutritional
+  information timer
   imprimer partager noter enregistrer ajouter recette recettes liste courses voir drucken teilen speichern merken
   bewerten bewertungen rezept rezepte einkaufsliste imprimir compartir guardar valorar receta recetas votos
   stampa condividi salva ricetta ricette voti compartilhar compartilhe salvar receita receitas
