@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { rmSync } from 'node:fs';
 import { build } from 'esbuild';
+import { writeOcrAssets } from './ocrAssets.mjs';
 
 rmSync('dist', { recursive: true, force: true });
 execFileSync(
@@ -11,6 +12,7 @@ execFileSync(
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   },
 );
+await writeOcrAssets('dist/web');
 await build({
   entryPoints: ['server/main.ts'],
   outfile: 'dist/server.mjs',

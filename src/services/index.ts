@@ -1,3 +1,4 @@
+import { alerts } from './alerts/alerts';
 import { createApi } from './api';
 import { environment } from './environment';
 import { newId } from './newId';
@@ -10,5 +11,14 @@ import type { Services } from './types';
 export function createServices(): Services {
   const database = createDatabase('recipe-library');
   const api = createApi({ database, isOnline: environment.isOnline });
-  return { ...environment, newId, database, photos: createPhotoStore(), encodeJpeg, preferences, api };
+  return {
+    ...environment,
+    newId,
+    database,
+    photos: createPhotoStore(),
+    encodeJpeg,
+    preferences,
+    api,
+    alerts,
+  };
 }

@@ -1,3 +1,4 @@
+import type { Alerts } from './alerts/alerts.types';
 import type { Api } from './api/types';
 import type { Environment } from './environment';
 import type { EncodeJpeg, PhotoStore } from './photos/photoStore.types';
@@ -12,4 +13,5 @@ export interface Services extends Environment {
   encodeJpeg: EncodeJpeg;
   preferences: Preferences;
   api: Api;
+  alerts: Alerts;
 }

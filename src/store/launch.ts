@@ -1,6 +1,7 @@
 import { startEntitlement } from './entitlement/start';
 import { loadSearchText, openLibrary } from './library/open';
 import { startSettings } from './settings/thunks';
+import { startSync } from './sync/start';
 import type { AsyncThunk, Thunk } from './types';
 
 /** What the first paint depends on. None of it needs the network. */
@@ -15,5 +16,6 @@ export function launch(): AsyncThunk {
 export function finishLaunch(): Thunk {
   return dispatch => {
     void dispatch(loadSearchText());
+    dispatch(startSync());
   };
 }

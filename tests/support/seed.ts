@@ -55,9 +55,10 @@ export function putRows(page, database, rows) {
         opening.onsuccess = () => {
           const transaction = opening.result.transaction([...opening.result.objectStoreNames], 'readwrite');
           for (const [table, key, value] of JSON.parse(json)) {
-            const asBlob = () =>
-              new Blob([Uint8Array.from(atob(value), c => c.charCodeAt(0))], { type: 'image/jpeg' });
-            transaction.objectStore(table).put(table === 'photos' ? asBlob() : value, key);
+            const bytes = table === 'photos' && Uint8Array.from(atob(value), letter => letter.charCodeAt(0));
+            transaction
+              .objectStore(table)
+              .put(bytes ? new Blob([bytes], { type: 'image/jpeg' }) : value, key);
           }
           transaction.onabort = () => reject(transaction.error);
           transaction.oncomplete = () => resolve(opening.result.close());

@@ -27,6 +27,13 @@ export async function openTestStore(overrides = {}) {
     encodeJpeg: async uri => Buffer.from(uri).toString('base64'),
     preferences: memoryPreferences(),
     api: { getEntitlement: async () => null },
+    alerts: {
+      prepare: async () => true,
+      schedule: async () => {},
+      cancel: async () => {},
+      ring: async () => {},
+      openExactAlarmSettings: null,
+    },
     ...overrides,
   };
   const store = createStore(services);
