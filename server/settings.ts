@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { DatabaseLocation } from './database/open';
 import { hostAndPort } from './importing/download';
 
-export interface Settings {
+interface Settings {
   port: number;
   host: string;
   database: DatabaseLocation;

@@ -44,7 +44,7 @@ const pullReplySchema = positionSchema.extend({
   tombstones: rows,
 });
 
-export type PullReply = z.output<typeof pullReplySchema>;
+type PullReply = z.output<typeof pullReplySchema>;
 
 /** Spreads a page over the reply's arrays. A recipe's lines are always in the same reply as the recipe. */
 export function toPullReply({ records, ...position }: Page): PullReply {

@@ -14,7 +14,7 @@ const progressSchema = z.object({
   crossedSaves: z.record(z.string(), z.number()),
 });
 
-export type Progress = z.output<typeof progressSchema>;
+type Progress = z.output<typeof progressSchema>;
 
 export async function readProgress(reader: Reader): Promise<Progress> {
   return (await readMeta(reader, KEY, progressSchema)) ?? { epoch: null, since: null, crossedSaves: {} };
