@@ -41,6 +41,11 @@ export function isDue(timer: Timer, now: number): boolean {
   return timer.state === 'running' && endTime(timer) <= now;
 }
 
+/** Timers that are done, then those about to be, then the paused. */
+export function byUrgency(a: Timer, b: Timer): number {
+  return endTime(a) - endTime(b) || 0;
+}
+
 export function splitSeconds(total: number): { hours: number; minutes: number; seconds: number } {
   return { hours: Math.floor(total / 3600), minutes: Math.floor(total / 60) % 60, seconds: total % 60 };
 }
