@@ -22,31 +22,33 @@ const FLUSH = 2;
 function lineBeingRead(
   lines: readonly LineBox[],
   view: Viewport,
-  touchedId: string | null,
+  tickedId: string | null,
 ): LineBox | undefined {
   const middle = view.offset + view.height / 2;
   const visible = lines.filter(
     ({ top, height }) => top + height > view.offset && top < view.offset + view.height,
   );
   const distance = ({ top, height }: LineBox): number => Math.abs(top + height / 2 - middle);
-  const touched = visible.find(({ id }) => id === touchedId);
-  if (touched || view.offset <= 0) return touched;
+  const next = lines[lines.findIndex(({ id }) => id === tickedId) + 1];
+  const afterTicked = tickedId === null ? undefined : visible.find(line => line === next);
+  if (view.offset <= 0) return afterTicked;
   // A screen reader or a search of the page sets its line exactly in the middle, or exactly at the top.
   return (
     visible.find(line => distance(line) <= FLUSH) ??
     visible.find(({ top }) => Math.abs(top - view.offset) <= FLUSH) ??
+    afterTicked ??
     visible.find(({ top, height }) => top <= middle && middle < top + height) ??
     visible.sort((a, b) => distance(a) - distance(b))[0]
   );
 }
 
-/** The line last touched if it is in view, else the one in the middle. Null at the top of the page. */
+/** The line after the one just ticked, else the one in the middle. `lines` run from the top down. Null at the top of the page. */
 export function findPlace(
   lines: readonly LineBox[],
   view: Viewport,
-  touchedId: string | null,
+  tickedId: string | null,
 ): ReadingPlace | null {
-  const line = lineBeingRead(lines, view, touchedId);
+  const line = lineBeingRead(lines, view, tickedId);
   if (!line) return null;
   const point = Math.max(line.top, view.offset);
   return {

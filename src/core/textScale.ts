@@ -25,10 +25,12 @@ export interface ReadingColumns {
 }
 
 /** Two columns where both stay readable. `scale` is the recipe text size times the system's font scale. */
-export function readingColumns(width: number, scale: number): ReadingColumns {
+export function readingColumns(width: number, scale: number, hasBothLists: boolean): ReadingColumns {
   const narrowest = INGREDIENTS_WIDTH.min + STEPS_WIDTH.min;
   const share = (width * INGREDIENTS_WIDTH.min) / narrowest;
   const sideWidth =
-    width < narrowest * scale ? null : Math.round(Math.min(share, INGREDIENTS_WIDTH.max * scale));
+    !hasBothLists || width < narrowest * scale
+      ? null
+      : Math.round(Math.min(share, INGREDIENTS_WIDTH.max * scale));
   return { sideWidth, mainWidth: Math.round(Math.min(width - (sideWidth ?? 0), STEPS_WIDTH.max * scale)) };
 }

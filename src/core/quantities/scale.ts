@@ -1,7 +1,7 @@
 import { parseIngredient } from './parseIngredient';
 import { startsAt } from './scan';
 
-export const MULTIPLIER = { min: 0.25, max: 10, step: 0.25, presets: [0.5, 1, 2, 3] } as const;
+export const MULTIPLIER = { min: 0.25, max: 10, step: 0.25, presets: [0.5, 2, 3] } as const;
 
 const EIGHTHS = ['', '⅛', '¼', '⅜', '½', '⅝', '¾', '⅞'];
 const WHOLE_NUMBERS_FROM = 10;
