@@ -1,9 +1,8 @@
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
+import { TRIAL_MS } from '@/core/entitlementTrial';
 import { stampSchema } from '@/core/sync/record';
 import type { Database } from '../database/tables';
-
-const TRIAL_MS = 60 * 24 * 3_600_000;
 
 const querySchema = z.object({ installDate: stampSchema.optional() });
 

@@ -42,3 +42,8 @@ export function isLocked(access: Access, recipe: RecipeSummary): boolean {
   const judged = recipe.status === 'draft' && recipe.copyOf ? access.recipes[recipe.copyOf] : recipe;
   return judged !== undefined && isSaved(judged) && compareRecency(judged, access.lastAccessible) > 0;
 }
+
+/** How many recipes lock when `adding` more are saved without premium. */
+export function countNewlyLocked(savedCount: number, adding: number): number {
+  return Math.max(0, Math.min(adding, savedCount + adding - FREE_RECIPE_LIMIT));
+}

@@ -1,3 +1,11 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { judgeStanding, type Standing } from '@/core/entitlement';
+import { beginTrial } from '@/core/entitlementTrial';
 import type { RootState } from '../types';
 
 export const selectIsPremium = (state: RootState): boolean => state.entitlement.premium;
+
+export const selectStanding = createSelector(
+  [(state: RootState) => state.entitlement],
+  ({ trial, billing, server }): Standing => judgeStanding({ trial: trial ?? beginTrial(0), billing, server }),
+);

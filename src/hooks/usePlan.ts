@@ -1,0 +1,20 @@
+import { FREE_RECIPE_LIMIT } from '@/core/access';
+import type { Standing } from '@/core/entitlement';
+import { selectStanding } from '@/store/entitlement/selectors';
+import { useLibraryCounts } from './useLibraryList';
+import { useAppSelector } from './useStore';
+
+export interface Plan extends Standing {
+  savedCount: number;
+  /** Recipes past the free limit: locked if premium has ended, and otherwise due to lock. */
+  overLimitCount: number;
+}
+
+export function usePlan(): Plan {
+  const savedCount = useLibraryCounts().saved;
+  return {
+    ...useAppSelector(selectStanding),
+    savedCount,
+    overLimitCount: Math.max(0, savedCount - FREE_RECIPE_LIMIT),
+  };
+}
