@@ -14,18 +14,16 @@ function scaled(points: number, least?: number): number {
 }
 
 // The size is one CSS variable, so changing it renders no row again.
-const styles = Object.entries(createReadingStyles({ font: scaled, box: scaled }));
+const sheet = createReadingStyles({ font: scaled, box: scaled });
 // react-native-web makes every element a paint layer, and a long recipe has a thousand of them.
-const UNLAYERED = { position: 'static', zIndex: 'auto' };
-const sheet = StyleSheet.create(
-  Object.fromEntries(styles.map(([name, style]) => [name, { ...style, ...UNLAYERED }])) as ReadingStyles,
-);
+for (const style of Object.values(sheet)) Object.assign(style, { position: 'static', zIndex: 'auto' });
+const compiled = StyleSheet.create(sheet);
 
 const browserFontScale = (): number =>
   parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_BROWSER_FONT;
 
 export function useReadingStyles(): ReadingStyles {
-  return sheet;
+  return compiled;
 }
 
 export function useReadingScale(): ReadingScale {
