@@ -32,10 +32,10 @@ export function useHasCookingTools(): boolean {
   return useAppSelector(selectIsPremium);
 }
 
-/** Always 1 without premium. */
+/** A multiplier that is set outlasts premium until the recipe closes: amounts must not change mid-cooking. */
 export function useMultiplier(recipeId: string): [multiplier: number, change: (multiplier: number) => void] {
   const dispatch = useAppDispatch();
-  const chosen = useAppSelector(state => (selectIsPremium(state) ? selectMultiplier(state, recipeId) : 1));
+  const chosen = useAppSelector(state => selectMultiplier(state, recipeId));
   return [chosen, multiplier => void dispatch(multiplierSet({ recipeId, multiplier }))];
 }
 

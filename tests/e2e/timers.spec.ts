@@ -1,5 +1,6 @@
 import { deviceOf, openRecipe, setTabHidden, STEW, watchDevice } from '../support/cooking';
 import { button, expect, heading, test } from './fixtures';
+import { expireTrial } from './premiumState';
 
 const clocks = page => page.getByRole('timer');
 const notifications = async page => (await deviceOf(page)).notifications;
@@ -98,4 +99,18 @@ test('a timer says at its start when it cannot notify', async ({ page }) => {
   await button(page, 'Start timer, 25 min').click();
   await expect(page.getByText('notifications are off')).toBeVisible();
   await expect(clocks(page)).toHaveText('25:00');
+});
+
+test('without premium a running timer stays, the tools go, and a timer link leads to Premium', async ({
+  page,
+}) => {
+  await openRecipe(page, STEW);
+  await button(page, 'Start timer, 25 min').click();
+  await expireTrial(page);
+  await expect(clocks(page)).toHaveCount(1);
+  await expect(page.getByRole('button', { name: /Start timer|×2|multiplier/ })).toHaveCount(0);
+  await page.goto('/timers?minutes=5');
+  await expect(page).toHaveURL(/\/premium$/);
+  await page.goto('/timers');
+  await expect(clocks(page)).toHaveCount(1);
 });

@@ -15,7 +15,7 @@ export interface Measure {
 const LEADS_TO_NUMBER_WORD = 'of|from|or|plus|about|scant|ou|de|oder|von|di|van';
 // Figures anywhere; words only at the start, or where they cannot be mere prose.
 const CANDIDATE = new RegExp(
-  String.raw`[${DIGITS}¹²³]|\B\.\d|[ (](?:(?:${LEADS_TO_NUMBER_WORD}) (?=[a-z])|d['’](?=un))`,
+  String.raw`[${DIGITS}¹²³]|\B\.\d|[\s(](?:(?:${LEADS_TO_NUMBER_WORD})\s(?=[a-z])|d['’](?=un))`,
   'gi',
 );
 const FIRST_WORD = /[^\p{L}\p{N}]{0,6}(?=\p{L})/uy;

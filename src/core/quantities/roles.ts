@@ -154,7 +154,7 @@ export function laterRole(text: string, lead: Group, group: Group): Role {
   }
   if (startsAt(TIMES, text, first.end)) return 'unsure';
   const restates = endsAt(OPENS_AMOUNT, text, first.start) || endsAt(/[(/]\s?$/, text, first.start);
-  return restates && lead.first.unit?.kind !== 'package' && (first.unit || text[first.end] === ' ')
+  return restates && lead.first.unit?.kind !== 'package' && (first.unit || startsAt(/\s/y, text, first.end))
     ? 'amount'
     : 'unsure';
 }

@@ -71,7 +71,10 @@ const LONG_SPOONS = [
   String.raw`c(?:uil\p{L}*)?\.? ?[àa]\.? ?(?:soupe|caf[ée]|th[ée]|s|c)`,
   String.raw`(?:colher(?:es)?|x[íi]caras?) (?:de (?:sopa|ch[áa]|caf[ée]|sobremesa)|\((?:de )?(?:sopa|ch[áa]|caf[ée])\))`,
 ];
-const LONG_SPOON = new RegExp(String.raw`(?:${LONG_SPOONS.join('|')})(?!\p{L})`, 'iuy');
+const LONG_SPOON = new RegExp(
+  String.raw`(?:${LONG_SPOONS.join('|').replaceAll(' ', '\\s')})(?!\p{L})`,
+  'iuy',
+);
 const SIGNS: Record<string, UnitKind | undefined> = {
   '%': 'condition',
   '°': 'condition',

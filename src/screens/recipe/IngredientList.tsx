@@ -4,7 +4,7 @@ import { useTheme } from 'react-native-paper';
 import type { IngredientLine, Recipe } from '@/core/model';
 import { scaleLine } from '@/core/quantities/scale';
 import { isSectionHeading } from '@/core/sectionHeading';
-import { useHasCookingTools, useMultiplier } from '@/hooks/useCooking';
+import { useMultiplier } from '@/hooks/useCooking';
 import { t } from '@/translations';
 import { ListHeading, SectionTitle } from './headings';
 import { MultiplierControl } from './MultiplierControl';
@@ -30,12 +30,11 @@ function Ingredient({ line }: { line: IngredientLine }): ReactElement {
 }
 
 export function IngredientList({ recipe }: { recipe: Recipe }): ReactElement | null {
-  const hasTools = useHasCookingTools();
   if (recipe.ingredients.length === 0) return null;
   return (
     <>
       <SectionTitle name="ingredients" />
-      {hasTools && <MultiplierControl recipeId={recipe.id} />}
+      <MultiplierControl recipeId={recipe.id} />
       {recipe.ingredients.map(line =>
         isSectionHeading(line.text) ? (
           <ListHeading key={line.id} line={line} />

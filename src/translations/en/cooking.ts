@@ -19,6 +19,7 @@ export const cooking = {
   increaseMultiplier: 'Increase multiplier',
   checkScaled: 'Check scaled quantities',
   stepsNotScaled: 'The steps stay as written.',
+  keptUntilClosed: 'Premium has ended. The amounts stay {{times}} until you close this recipe.',
   notScaled: 'Not scaled',
   textSize: 'Recipe text size',
   smaller: 'Smaller text',

@@ -40,6 +40,8 @@ test.each([
 ])('%s × %s', (text, multiplier, shown) => {
   const line = scaleLine(text, multiplier);
   expect([shownText(line), line.isUnscaled]).toEqual([shown, false]);
+  const unbreakable = scaleLine(text.replaceAll(' ', '\u00a0'), multiplier);
+  expect(shownText(unbreakable).replaceAll('\u00a0', ' ')).toBe(shown);
 });
 
 test.each(['2% milk', '9-inch pie shell', 'Salt to taste'])(

@@ -10,17 +10,12 @@ import { CookingScreen } from '@/screens/recipe/CookingScreen';
 import { TickMark } from '@/screens/recipe/TickMark';
 import { TextSizeSection } from '@/screens/settings/TextSizeSection';
 import { TimersScreen } from '@/screens/timers/TimersScreen';
+import { premiumEvaluated } from '@/store/entitlement/slice';
 import { readOneThroughGate } from '@/store/library/read';
 import { saveEdit } from '@/store/library/write';
-import { noticePosted } from '@/store/notices';
 import { themes } from '@/styles/themes';
 import { openTestStore } from '../../../support/testStore';
 
-let mockIsPremium: boolean;
-jest.mock('@/store/entitlement/selectors', () => ({
-  ...jest.requireActual('@/store/entitlement/selectors'),
-  selectIsPremium: () => mockIsPremium,
-}));
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => undefined),
   deactivateKeepAwake: jest.fn(async () => undefined),
@@ -37,7 +32,6 @@ const setWindow = window =>
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1, ...window } });
 
 beforeEach(() => {
-  mockIsPremium = true;
   setWindow({});
   jest.clearAllMocks();
 });
@@ -66,11 +60,7 @@ async function openRecipe({ newerRecipes = 0 } = {}) {
   );
   await act(async () => navigation.navigate('Recipe', { id }));
   await screen.findByText('Rinse.');
-  const endPremium = () =>
-    act(async () => {
-      mockIsPremium = false;
-      app.dispatch(noticePosted('Premium has ended.'));
-    });
+  const endPremium = () => act(async () => app.dispatch(premiumEvaluated(false)));
   return { ...app, id, endPremium };
 }
 
@@ -128,12 +118,13 @@ test('a tick renders only its own row again, and outlasts an edit', async () => 
   expect(screen.getByRole('checkbox', { name: '1 leek' })).toBeChecked();
 });
 
-test('when premium ends, the open recipe stays readable, without tools, rating, editing or sharing', async () => {
+test('when premium ends, the open recipe stays as it is, without tools, rating, editing or sharing', async () => {
   const { id, endPremium, getState } = await openRecipe({ newerRecipes: 40 });
   press('button', '×2');
   expect(screen.getByText('4 cups barley')).toBeOnTheScreen();
   await endPremium();
-  expect(screen.getByText('2 cups barley')).toBeOnTheScreen();
+  expect(screen.getByText('4 cups barley')).toBeOnTheScreen();
+  expect(screen.getByText(/stay ×2 until you close/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /×2|Start timer/ })).toBeNull();
 
   for (const [role, name] of [

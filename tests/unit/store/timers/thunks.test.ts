@@ -1,4 +1,5 @@
 import { secondsLeft, TIMER_LIMITS } from '@/core/timers';
+import { premiumEvaluated } from '@/store/entitlement/slice';
 import { answerExactAlarmOffer } from '@/store/timers/alerts';
 import { selectTimers } from '@/store/timers/slice';
 import { beginTimer, pauseTimer, removeTimer, resumeTimer, startTimers } from '@/store/timers/thunks';
@@ -8,14 +9,7 @@ import { openTestStore } from '../../../support/testStore';
 const MINUTE = 60_000;
 const EGGS = { recipeId: null, stepId: null, label: 'Eggs', durationSec: 360 };
 
-let mockIsPremium: boolean;
-jest.mock('@/store/entitlement/selectors', () => ({
-  ...jest.requireActual('@/store/entitlement/selectors'),
-  selectIsPremium: () => mockIsPremium,
-}));
-
 beforeEach(() => {
-  mockIsPremium = true;
   jest.useFakeTimers();
 });
 afterEach(() => jest.clearAllTimers());
@@ -47,7 +41,7 @@ test('a timer is scheduled when it starts, and rings once at zero even if premiu
   const app = await launch();
   await app.dispatch(beginTimer(EGGS));
   expect(app.dueIn()).toEqual([6 * MINUTE]);
-  mockIsPremium = false;
+  app.dispatch(premiumEvaluated(false));
   jest.advanceTimersByTime(6 * MINUTE - 1);
   expect(app.alerts.ring).not.toHaveBeenCalled();
   jest.advanceTimersByTime(10 * MINUTE);
@@ -57,8 +51,8 @@ test('a timer is scheduled when it starts, and rings once at zero even if premiu
 });
 
 test('no timer starts without premium', async () => {
-  mockIsPremium = false;
   const app = await launch();
+  app.dispatch(premiumEvaluated(false));
   await app.dispatch(beginTimer(EGGS));
   expect([app.timers(), app.dueIn()]).toEqual([[], []]);
 });
