@@ -18,6 +18,8 @@ const CANDIDATE = new RegExp(
   String.raw`[${DIGITS}¹²³]|\B\.\d|[\s(](?:(?:${LEADS_TO_NUMBER_WORD})\s(?=[a-z])|d['’](?=un))`,
   'gi',
 );
+// The "1." of "1. 2 cups flour" counts lines, not food.
+const LIST_NUMBER = /\s*\d{1,2}[.)]\s/y;
 const FIRST_WORD = /[^\p{L}\p{N}]{0,6}(?=\p{L})/uy;
 const BEFORE_UNIT =
   /\s{0,3}([-‐‑–]\s?)?(?:(?:heap(?:ed|ing)|level|rounded|scant|generous|good|big|large|small|medium|geh\.|gestr\.|petite?s?|grosses?|kleine?|große)\s)?/iy;
@@ -58,7 +60,7 @@ export function findMeasures(text: string): Measure[] {
   const firstWord = endOf(FIRST_WORD, text, 0);
   const opening = firstWord === null ? null : measureAt(text, firstWord);
   const measures = opening ? [opening] : [];
-  let from = opening?.end ?? 0;
+  let from = opening?.end ?? endOf(LIST_NUMBER, text, 0) ?? 0;
   for (let found = matchAt(CANDIDATE, text, from); found; found = matchAt(CANDIDATE, text, from)) {
     const leadsToWord = found[0].length > 2;
     from = found.index + found[0].length;

@@ -81,7 +81,7 @@ function isDescription(text: string, { first, last }: Group): boolean {
   // "4 x 20cm wraps" opens with a count; "9 x 13 inch pan" does not.
   if (dimensionsEnd !== null && (start > 0 || startsAt(BAKEWARE, text, dimensionsEnd))) return true;
   if (start === 0) return false;
-  if (!isWeighed(first) && (endsAt(NAMES_A_NUMBER, text, start) || endsAt(/(?:#|[a-wyz])$/i, text, start)))
+  if (!isWeighed(first) && (endsAt(NAMES_A_NUMBER, text, start) || endsAt(/[#$€£a-wyz]$/i, text, start)))
     return true;
   return startsAt(SAYS_EACH, text, last.end) || endsAt(SAYS_EACH_BEFORE, text, start);
 }

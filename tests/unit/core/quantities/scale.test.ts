@@ -36,6 +36,8 @@ test.each([
   ['two or three sage leaves', 2, '4 or 6 sage leaves'],
   ['One ½-inch slice galangal', 2, '2 × ½-inch slice galangal'],
   ['Two half-pound steaks', 2, '4 half-pound steaks'],
+  ['1. 2 cups rye', 2, '1. 4 cups rye'],
+  ['2 tbsp lard ($0.30)', 2, '4 tbsp lard ($0.30)'],
   ['Ricotta: 250 g', 0.5, 'Ricotta: 125 g'],
 ])('%s × %s', (text, multiplier, shown) => {
   const line = scaleLine(text, multiplier);
