@@ -25,7 +25,8 @@ export function createDraft(
 export function reviseDraft(id: string, content: RecipeContent): AsyncThunk {
   return commit(async writer => {
     const [stored] = await readRecipes(writer.transaction, [id]);
-    if (stored?.status === 'draft') writer.putRecipe(withContent(stored, content));
+    if (stored?.status === 'draft')
+      writer.putRecipe({ ...withContent(stored, content), updatedAt: writer.stamp() });
   });
 }
 

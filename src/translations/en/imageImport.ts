@@ -1,1 +1,25 @@
-export const imageImport = {} as const;
+export const imageImport = {
+  emptyTitle: 'Photograph the page',
+  emptyBody: 'Up to five images of one recipe, in reading order. The text is read on this device.',
+  dropHint: 'You can also drop or paste images here.',
+  photoLibrary: 'Photo library',
+  image: 'Image {{number}}',
+  earlier: 'Move image {{number}} earlier',
+  later: 'Move image {{number}} later',
+  rotate: 'Rotate image {{number}}',
+  remove: 'Remove image {{number}}',
+  reading: 'Reading image {{number}}',
+  notAdded: 'Not added',
+  problem: {
+    tooMany: 'A recipe takes at most five images, so {{name}} was left out.',
+    notAnImage: '{{name}} is not an image that can be read. Use JPEG, PNG or WebP.',
+    heic: '{{name}} is a HEIC image, which this browser cannot read. Save it as JPEG first.',
+    tooLarge: '{{name}} is over 100 megapixels. Use a smaller copy.',
+    tooHeavy: '{{name}} is over 200 MB. Use a smaller copy.',
+  },
+  unnamed: 'The image',
+  cameraDenied: 'The app may not use the camera',
+  cameraDeniedBody: 'Allow it in your device’s settings, or choose from your photo library instead.',
+  failed: 'The images could not be read',
+  engineOffline: 'Needs a connection once, to load the text reader. After that it works offline.',
+} as const;
