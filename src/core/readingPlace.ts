@@ -5,7 +5,7 @@ export interface LineBox {
   height: number;
 }
 
-export interface Viewport {
+interface Viewport {
   offset: number;
   height: number;
 }

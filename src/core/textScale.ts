@@ -18,7 +18,7 @@ export function asPercent(scale: number): number {
 const INGREDIENTS_WIDTH = { min: 270, max: 440 };
 const STEPS_WIDTH = { min: 360, max: 720 };
 
-export interface ReadingColumns {
+interface ReadingColumns {
   /** Null when the ingredients stand above the steps. */
   sideWidth: number | null;
   mainWidth: number;

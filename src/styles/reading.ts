@@ -6,7 +6,7 @@ import { corner, space } from './metrics';
 export const KITCHEN_TARGET = 48;
 
 /** Turns a measure at the normal text size into one at the chosen size. */
-export interface Scaling {
+interface Scaling {
   /** For type, to which the system then applies its own font scale. */
   font(points: number): number;
   /** For everything else, with the system's font scale applied. */

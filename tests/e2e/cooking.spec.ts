@@ -1,6 +1,14 @@
 import sharp from 'sharp';
-import { deviceOf, openRecipe, setTabHidden, STEW, tick, watchDevice } from '../support/cooking';
-import { button, card, expect, expectAccessible, heading, test } from './fixtures';
+import {
+  deviceOf,
+  numberedSteps,
+  openRecipe,
+  setTabHidden,
+  STEW,
+  tick,
+  watchDevice,
+} from '../support/cooking';
+import { button, card, expect, expectAccessible, field, heading, test } from './fixtures';
 
 test.beforeEach(({ context }) => watchDevice(context));
 
@@ -122,3 +130,17 @@ for (const colorScheme of ['light', 'dark'] as const) {
     });
   }
 }
+
+test('ticks, the multiplier and the place outlast an edit', async ({ page }) => {
+  await openRecipe(page, { ...STEW, steps: numberedSteps(30) });
+  await button(page, '×2').click();
+  await tick(page, 'Task 20:').click();
+  await button(page, 'Edit').click();
+  await field(page, 'Title').fill('Winter stew');
+  await button(page, 'Save').click();
+  await expect(heading(page, 'Winter stew')).toBeVisible();
+  await expect(tick(page, 'Task 20:')).toBeChecked();
+  await expect(tick(page, 'Task 21:')).toBeInViewport();
+  await expect(tick(page, '3 cups flour')).toBeVisible();
+  await expect.poll(async () => (await deviceOf(page)).heldLocks).toBe(1);
+});

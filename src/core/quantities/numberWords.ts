@@ -1,6 +1,6 @@
 import { endOf, wordAt, wordTable } from './scan';
 
-export interface SpelledNumber {
+interface SpelledNumber {
   end: number;
   value: number;
 }

@@ -13,9 +13,7 @@ import {
 import { endOf } from './scan';
 import { unitAt } from './units';
 
-export type { AmountSpan };
-
-export interface ParsedIngredient {
+interface ParsedIngredient {
   /** A range's lower end. It can be known although the line as a whole is not `parsed`. */
   quantity: number | null;
   /** As the line spells it. */

@@ -4,7 +4,7 @@ import { endOf, endsAt, startsAt, wordAt } from './scan';
 import { unitAt } from './units';
 
 /** An `amount` scales with the recipe, a `size` stays as it is, and one `unsure` number stops the line from scaling. */
-export type Role = 'amount' | 'size' | 'unsure';
+type Role = 'amount' | 'size' | 'unsure';
 
 const ABOUT = String.raw`(?:about|around|approx(?:imately|\.)?|roughly|scant|generous|heap(?:ed|ing)|up to|at least|ca\.?|circa|etwa|environ|env\.|aprox\.?|unos|unas|cerca de|ongeveer|[~≈])`;
 const endingIn = (words: string): RegExp => new RegExp(String.raw`(?:^|[^\p{L}])(?:${words})\s*$`, 'iu');
@@ -33,7 +33,7 @@ const WIDEST_WEIGHT_RANGE = 3.5;
 const CUT_LENGTH = /\.?\)?\s(?:long\s)?(?:piece|knob|chunk|length|stick|of\b|fresh|ginger|root)/iy;
 const LARGEST_TRAILING_COUNT = 12;
 
-export const isWeighed = ({ unit }: Measure): boolean => unit?.kind === 'weight' || unit?.kind === 'volume';
+const isWeighed = ({ unit }: Measure): boolean => unit?.kind === 'weight' || unit?.kind === 'volume';
 export const opensLine = (text: string, { start }: Measure): boolean =>
   !/[\p{L}\p{N}]/u.test(text.slice(0, start));
 

@@ -22,7 +22,7 @@ export interface LinePart {
   isAmount: boolean;
 }
 
-export interface ScaledLine {
+interface ScaledLine {
   parts: LinePart[];
   /** The line is shown as written although the multiplier is not 1. */
   isUnscaled: boolean;
