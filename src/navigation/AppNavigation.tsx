@@ -20,6 +20,7 @@ import { TimersScreen } from '@/screens/timers/TimersScreen';
 import { t } from '@/translations';
 import { HomeTabs } from './HomeTabs';
 import { linking } from './linking';
+import { useIncoming } from './useIncoming';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -29,8 +30,11 @@ const byRecipe = ({ params }: { params: { id: string } }): string => params.id;
 export function AppNavigation(): ReactElement {
   const { dark, colors } = useTheme();
   const base = dark ? DarkTheme : DefaultTheme;
+  const { ref, onReady } = useIncoming();
   return (
     <NavigationContainer
+      ref={ref}
+      onReady={onReady}
       linking={linking}
       theme={{ ...base, colors: { ...base.colors, primary: colors.primary, background: colors.background } }}
       documentTitle={{

@@ -1,9 +1,12 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import type { StackRoutes } from '@/schemas/routes';
+import { incoming } from '@/services/incoming/incoming';
 
 /** These paths are public: links, shortcuts and scripts rely on them. */
 export const linking: LinkingOptions<StackRoutes> = {
   prefixes: ['recipelibrary://'],
+  getInitialURL: incoming.launchUrl,
+  filter: incoming.isRoute,
   config: {
     initialRouteName: 'Home',
     screens: {
