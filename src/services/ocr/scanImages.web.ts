@@ -1,5 +1,6 @@
 import type { ScanReply, ScanRequest } from './scanWorker.web';
 import type { ScanImages, ScanResult } from './types';
+import { untilAborted } from './untilAborted';
 
 /** Written by scripts/ocrAssets.mjs. */
 const WORKER_URL = '/scan-worker.js';
@@ -14,8 +15,7 @@ export const scanImages: ScanImages = async (images, { signal, onProgress }) => 
   signal.throwIfAborted();
   const worker = new Worker(WORKER_URL);
   try {
-    return await new Promise<ScanResult>((resolve, reject) => {
-      signal.addEventListener('abort', () => reject(signal.reason), { once: true });
+    const result = new Promise<ScanResult>((resolve, reject) => {
       worker.onerror = () => reject(new Error('Text recognition could not be loaded.'));
       worker.onmessage = ({ data }: MessageEvent<ScanReply>) => {
         if (data.kind === 'progress') onProgress(data.image, data.share);
@@ -29,6 +29,7 @@ export const scanImages: ScanImages = async (images, { signal, onProgress }) => 
       };
       worker.postMessage(request);
     });
+    return await untilAborted(result, signal);
   } finally {
     // The engine's workers are its children, and end with it.
     worker.terminate();

@@ -7,6 +7,7 @@ import { clamp } from '@/core/importing/image/statistics';
 import type { Bitmap } from '@/core/importing/image/types';
 import type { ImportedRecipe } from '@/core/importing/types';
 import { startTesseract } from './tesseract';
+import { IMAGES_AT_ONCE } from './types';
 
 /** Filled in by the build. */
 declare const ENGINE_FOLDER: string;
@@ -19,8 +20,6 @@ export type ScanReply =
 
 /** More would save little time, and each holds its own copy of the model. */
 const MOST_ENGINES = 3;
-/** Two keep the engines busy while a third image's pixels stay out of memory. */
-const IMAGES_AT_ONCE = 2;
 
 const reply = (message: ScanReply): void => postMessage(message);
 

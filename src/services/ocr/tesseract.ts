@@ -1,5 +1,5 @@
 import { createWorker, OEM, PSM, type Worker, type WorkerOptions } from 'tesseract.js';
-import type { ReadStrip } from '@/core/importing/image/readPage';
+import type { ReadStrip, StripWord } from '@/core/importing/image/readWords';
 import type { Bitmap } from '@/core/importing/image/types';
 
 export interface Engine {
@@ -26,7 +26,7 @@ function startWorker(paths: Partial<WorkerOptions>): Promise<Worker> {
     createWorker('eng', OEM.LSTM_ONLY, { ...paths, cacheMethod: 'none', errorHandler })
       .then(async worker => {
         await worker.setParameters({
-          tessedit_pageseg_mode: PSM.RAW_LINE,
+          tessedit_pageseg_mode: PSM.SINGLE_LINE,
           tessedit_do_invert: '0',
           user_defined_dpi: '300',
         });
@@ -34,6 +34,21 @@ function startWorker(paths: Partial<WorkerOptions>): Promise<Worker> {
       })
       .catch(errorHandler);
   });
+}
+
+async function recognise(worker: Worker, file: Uint8Array, settings: object): Promise<StripWord[]> {
+  const { data } = await worker.recognize(file as Buffer, settings, { text: false, blocks: true });
+  return (data.blocks ?? [])
+    .flatMap(block => block.paragraphs)
+    .flatMap(paragraph => paragraph.lines)
+    .flatMap(line => line.words)
+    .filter(word => word.text.trim())
+    .map(({ text, bbox, confidence }) => ({
+      text,
+      left: bbox.x0,
+      right: bbox.x1,
+      confidence: confidence / 100,
+    }));
 }
 
 /** Starts Tesseract in `count` workers, in the browser or on Node. Strips can be handed over at once. */
@@ -46,19 +61,13 @@ export function startTesseract(count: number, paths: Partial<WorkerOptions>): En
       const lane = lanes.reduce((a, b) => (b.backlog < a.backlog ? b : a));
       lane.backlog += strip.width;
       const worker = await lane.worker;
-      const { data } = await worker.recognize(toPgm(strip) as Buffer, {}, { text: false, blocks: true });
+      const file = toPgm(strip);
+      let words = await recognise(worker, file, {});
+      // Its own search for the line fails now and then, though the strip is nothing but the line.
+      if (words.length === 0 && strip.width > 3 * strip.height)
+        words = await recognise(worker, file, { tessedit_pageseg_mode: PSM.RAW_LINE });
       lane.backlog -= strip.width;
-      return (data.blocks ?? [])
-        .flatMap(block => block.paragraphs)
-        .flatMap(paragraph => paragraph.lines)
-        .flatMap(line => line.words)
-        .filter(word => word.text.trim())
-        .map(({ text, bbox, confidence }) => ({
-          text,
-          left: bbox.x0,
-          right: bbox.x1,
-          confidence: confidence / 100,
-        }));
+      return words;
     },
     async stop() {
       for (const result of await started) if (result.status === 'fulfilled') await result.value.terminate();

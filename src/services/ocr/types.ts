@@ -1,5 +1,8 @@
 import type { ImportedRecipe } from '@/core/importing/types';
 
+/** Two keep the engine busy, while the other images' pixels stay out of memory. */
+export const IMAGES_AT_ONCE = 2;
+
 export interface ScanInput {
   uri: string;
   /** The turns that the cook asked for: clockwise, after the EXIF tag. */

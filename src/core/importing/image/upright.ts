@@ -3,9 +3,12 @@ import type { PrintedPage, UprightPage } from './types';
 
 const QUARTER = Math.PI / 2;
 
+/** The clockwise quarter turns that bring lines at `angle` closest to level. */
+export const turnsToLevel = (angle: number): number => ((Math.round(-angle / QUARTER) % 4) + 4) % 4;
+
 /** Turns a page whose lines run at `angle` by the quarter turns that bring them closest to level. */
 export function turnUpright(page: PrintedPage, angle: number): UprightPage {
-  const quarterTurns = ((Math.round(-angle / QUARTER) % 4) + 4) % 4;
+  const quarterTurns = turnsToLevel(angle);
   const turn = quarterTurns * QUARTER;
   const [width, height] = quarterTurns % 2 ? [page.height, page.width] : [page.width, page.height];
   const lines = page.lines.map(line => ({

@@ -84,32 +84,30 @@ export function findInk(
     inverted[at] ? lightest.data[at]! - darkPaper.data[at]! : lightPaper.data[at]! - darkest.data[at]!;
   const tone = (at: number): number => (inverted[at] ? lightest : lightPaper).data[at]! + 1;
 
-  // Faint rules and print that shows through stay faint, because contrast is never stretched past this floor.
-  const marked = Array.from(low.data.keys()).filter(at => high.data[at]! - low.data[at]! > LEAST_CONTRAST);
-  const usual = quantile(
+  const ranges = Array.from(high.data, (value, at) => value - low.data[at]!);
+  const noise = quantile(ranges, 0.2);
+  // Grain, faint rules and print that shows through stay faint: contrast is never stretched past this floor.
+  const marked = Array.from(ranges.keys()).filter(at => ranges[at]! > LEAST_CONTRAST + 1.5 * noise);
+  const usualShare = quantile(
     marked.map(at => depth(at) / tone(at)),
     0.7,
   );
-  const contrast = {
-    ...low,
-    data: low.data.map((_, at) => Math.max(depth(at), 0.6 * usual * tone(at), LEAST_CONTRAST)),
-  };
+  const floor = Math.max(LEAST_CONTRAST, 2.2 * noise, 0.3 * quantile(marked.map(depth), 0.7));
 
   const { width, height, data } = grey;
   const ink = blankBitmap(width, height);
   for (let at = 0; at < inverted.length; at++) {
-    const paper = inverted[at] ? darkPaper : lightPaper;
     const sign = inverted[at] ? -1 : 1;
-    const deepest = sign * (paper.data[at]! - (inverted[at] ? high : low).data[at]!);
-    if (deepest < 0.2 * contrast.data[at]!) continue;
+    // The lightest pixel of a cell overstates its paper by half the noise.
+    const paper = (inverted[at] ? darkPaper : lightPaper).data[at]! - (sign * noise) / 2;
+    const contrast = Math.max(depth(at) - 0.75 * noise, 0.6 * usualShare * tone(at), floor);
+    if (sign * (paper - (inverted[at] ? high : low).data[at]!) < 0.2 * contrast) continue;
     const [left, top] = [(at % low.width) * cell, Math.floor(at / low.width) * cell];
     const [right, bottom] = [Math.min(width, left + cell), Math.min(height, top + cell)];
-    const gain = (sign * 255) / contrast.data[at]!;
-    const level = paper.data[at]!;
+    const gain = (sign * 280) / contrast;
     for (let y = top; y < bottom; y++) {
       for (let i = y * width + left; i < y * width + right; i++) {
-        // The lightest pixel of a cell overstates its paper by the noise, which the offset takes off.
-        ink.data[i] = Math.max(0, Math.min(255, 1.12 * (level - data[i]!) * gain - 24));
+        ink.data[i] = Math.max(0, Math.min(255, (paper - data[i]!) * gain - 22));
       }
     }
   }

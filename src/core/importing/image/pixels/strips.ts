@@ -15,7 +15,6 @@ export interface Strip extends Bitmap {
   /** The image's pixels for each of the strip's. */
   scale: number;
   angle: number;
-  letters: number;
 }
 
 function cut(ink: Bitmap, run: TextRun, isForeign: (at: number) => boolean): Bitmap {
@@ -38,6 +37,17 @@ function cut(ink: Bitmap, run: TextRun, isForeign: (at: number) => boolean): Bit
   return strip;
 }
 
+/** Print stands out from clean paper. The grain of a table or a photo of food is mostly half-tones. */
+function isPrint({ data }: Bitmap): boolean {
+  let [clear, faint, strong] = [0, 0, 0];
+  for (const value of data) {
+    if (value < 45) clear++;
+    else if (value < 160) faint++;
+    else strong++;
+  }
+  return faint < 0.7 * clear && strong > 0.1 * faint;
+}
+
 /** Cuts the text of an image into strips, which leaves out pictures, rules and the table under the page. */
 export function cutStrips(ink: Bitmap, pose: Pose): Strip[] {
   const level = straighten(ink, pose);
@@ -51,20 +61,21 @@ export function cutStrips(ink: Bitmap, pose: Pose): Strip[] {
     for (const mark of run.marks)
       if (mark.bottom - mark.top < 1.5 * run.size) owners[labels[mark.seed]!] = index;
   });
-  return runs.map((run, index) => {
-    const step = run.size / STRIP.capitals;
-    return {
-      ...cut(level, run, at => {
-        const owner = owners[labels[at] ?? 0]!;
-        return owner >= 0 && owner !== index;
-      }),
-      toSource(column) {
-        const x = run.left + (column - STRIP.margin) * step;
-        return level.toSource({ x, y: run.baseline.at(x) - run.size / 2 });
-      },
-      scale: step / level.scale,
-      angle: pose.angle + Math.atan(run.baseline.slope),
-      letters: run.marks.length,
-    };
-  });
+  return runs
+    .map((run, index) => {
+      const step = run.size / STRIP.capitals;
+      return {
+        ...cut(level, run, at => {
+          const owner = owners[labels[at] ?? 0]!;
+          return owner >= 0 && owner !== index;
+        }),
+        toSource(column: number) {
+          const x = run.left + (column - STRIP.margin) * step;
+          return level.toSource({ x, y: run.baseline.at(x) - run.size / 2 });
+        },
+        scale: step / level.scale,
+        angle: pose.angle + Math.atan(run.baseline.slope),
+      };
+    })
+    .filter(isPrint);
 }

@@ -45,7 +45,10 @@ function chain(groups: Mark[][], reach: (left: Mark[], right: Mark[]) => number)
       ];
       const gap = Math.max(0, start.left - end.right) / high;
       const fits = shared > (gap > 1 ? 0.7 : 0.5) * low && high < (gap > 1 ? 1.7 : 2.3) * low;
-      return fits && gap < reach(marks, group) ? shared / high - gap / 2 : -Infinity;
+      if (gap > 1.8 && Math.abs(start.bottom - end.bottom) > 0.25 * high) return -Infinity;
+      return fits && gap < reach(marks, group)
+        ? shared / high - gap / 2 + Math.min(marks.length, 4) / 10
+        : -Infinity;
     });
     if (best) {
       best.marks.push(...group);
@@ -66,7 +69,7 @@ function measure(marks: Mark[]): TextRun {
   // Tails and commas hang below the baseline, and in a short word they can be the majority.
   const level = quantile(
     feet.map(({ x, y }) => y - rough.at(x)),
-    0.35,
+    marks.length < 10 ? 0.2 : 0.35,
   );
   const standing = feet.filter(({ x, y }) => Math.abs(y - rough.at(x) - level) < 0.2 * height);
   const baseline = fitTrend(standing, 4 * height);
@@ -83,7 +86,7 @@ export function bandAt({ baseline, size, left, right }: TextRun, x: number): Box
 function looksLikeText({ marks, baseline, size }: TextRun, letterSize: number): boolean {
   if (marks.length < 3) return size > 0.8 * letterSize && size < (marks.length + 2) * letterSize;
   const standing = marks.map(mark => Math.abs(mark.bottom - baseline.at(centreOf(mark).x)) < 0.15 * size);
-  return mean(standing.map(Number)) >= 0.45 && Math.abs(baseline.slope) < 0.2;
+  return mean(standing.map(Number)) >= (marks.length < 8 ? 0.3 : 0.45) && Math.abs(baseline.slope) < 0.2;
 }
 
 /** Widens a run over what was left out of it: stops, quotes, bullets, and letters that touch another line. */
@@ -97,8 +100,12 @@ function takeInStrays(run: TextRun, strays: Mark[]): void {
     if (mark.right > run.right && mark.left - run.right < 0.7 * run.size) run.right = mark.right;
   }
   for (const mark of near.reverse()) {
-    const reach = mark.area > 0.03 * run.size ** 2 ? 1.8 : 0.3;
-    if (mark.left < run.left && run.left - mark.right < reach * run.size) run.left = mark.left;
+    const reach = mark.area > 0.02 * run.size ** 2 ? 2.6 : 0.3;
+    const isStop =
+      run.left - mark.right > 0.25 * run.size &&
+      mark.bottom > run.baseline.at(mark.left) - 0.1 * run.size &&
+      heightOf(mark) < 0.6 * run.size;
+    if (!isStop && mark.left < run.left && run.left - mark.right < reach * run.size) run.left = mark.left;
   }
 }
 
@@ -116,7 +123,10 @@ export function findTextRuns(marks: Mark[], letterSize: number): TextRun[] {
     () => 1,
   );
   // A lone number or short word reads far better beside its neighbours.
-  const lines = chain(phrases, (left, right) => (Math.min(left.length, right.length) < 4 ? 4 : 1.8));
+  const lines = chain(
+    phrases.filter(marks => marks.length > 1 || heightOf(marks[0]!) > 0.75 * letterSize),
+    (left, right) => (Math.min(left.length, right.length) < 4 ? 5 : 3),
+  );
   const found = lines
     .map(measure)
     .filter(run => looksLikeText(run, letterSize))
@@ -132,6 +142,12 @@ export function findTextRuns(marks: Mark[], letterSize: number): TextRun[] {
     .filter(mark => !owned.has(mark) && mark.area > 3)
     .slice(0, MOST_MARKS)
     .sort((a, b) => a.left - b.left);
-  for (const run of runs) takeInStrays(run, strays);
+  const usualSize = median(runs.filter(run => run.marks.length >= 10).map(run => run.size));
+  for (const run of runs) {
+    // A short word such as "sauce" has no tall letter to measure.
+    if (run.marks.length < 14 && run.size > 0.55 * usualSize && run.size < 0.82 * usualSize)
+      run.size = usualSize;
+    takeInStrays(run, strays);
+  }
   return runs;
 }

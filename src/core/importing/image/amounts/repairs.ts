@@ -1,0 +1,100 @@
+import { isFood } from '@/core/importing/text/likeness';
+import { wordsOf } from '@/core/importing/text/words';
+import { DIGITS } from '@/core/quantities/numbers';
+import { unitAt } from '@/core/quantities/units';
+import type { Word } from '../layout/phrases';
+
+const ENDS_IN_NUMBER = new RegExp(`[${DIGITS}]$`);
+const HAS_NUMBER = new RegExp(`[${DIGITS}]`);
+/** What engines make of a bullet. */
+const FALSE_BULLET = /^(?:[e«»©®°¢·.=>*+~0]|\[[\]J1]?|[LC][\]J]|[oOQD](?= [\p{Lu}\p{N}]))(?= \S)/u;
+/** What engines make of a fraction glyph. */
+const FALSE_FRACTION = /^\(?\d?(?:[%¥$}{]|[YV][\da-z]?$|\/)|^\d?1[2348]$|^\d?34$/;
+
+/** Misreadings that spell nothing, so they are safe to put right anywhere. */
+const MISSPELLINGS: [RegExp, string][] = [
+  [/(^|[\d(¼-¾])([Tt])h(sps?|s|l)\b/, '$1$2b$3'],
+  [/(^|[\d(¼-¾])[I|](bs?)\b/, '$1l$2'],
+  [/(^|[\d(¼-¾])1(bs?)\b/, '$1l$2'],
+  [/(^|[\d(¼-¾-])0[zZ]\b/, '$1oz'],
+  [/^02(?=[/).,]|$)/, 'oz'],
+  [/^0(?=[¼-¾⅐-⅞])/, '• '],
+  [/(^|\d)m[1I|]\b/, '$1ml'],
+  [/^€(?=\p{Ll}{2})/u, 'e'],
+  [/^(\p{L}*?)(?:o0|0o|0)(?=(?!oz)\p{Ll}{2,}\W*$)/u, '$1o'],
+  [/(?<=^\p{L}\p{Ll}+)1(?=\p{Ll}*\W*$)/u, 'l'],
+];
+/** No recipe asks for eleven halves: the space in "1 1/2" was lost. */
+const RUN_TOGETHER = /^(\(?[1-9])([1-7]\/[2348])(?!\d)/;
+
+const isUnit = (text = ''): boolean => unitAt(text, 0) !== null;
+
+/** "8oog" and "l/2": letters among figures. */
+function repairFigures(text: string): string {
+  const [, opening, figures, rest] =
+    /^(\(?)([\dOolI|][\dOolI|/.,-]*?)((?:k?g|[mcd]?l|oz|lbs?|°.*)?[.,;)]*)$/.exec(text) ?? [];
+  if (
+    !figures ||
+    /^[Oo]/.test(figures) ||
+    !(/\d/.test(figures) || (/^[lI][Oo]+$/.test(figures) && /^[gm°]/.test(rest!)))
+  )
+    return text;
+  return opening + figures.replace(/[Oo]/g, '0').replace(/[lI|]/g, '1') + rest;
+}
+
+/** A stroke that stands for 1: "l cup", "I onion", "lcup". */
+function repairOne(text: string, before: string | undefined, after: string[]): string {
+  if (before && ENDS_IN_NUMBER.test(before)) return text === '¢' ? 'c' : text;
+  const glued = /^[lI|](cups?|tsp|tbsp|teaspoon|tablespoon)\b/i.exec(text);
+  if (glued) return `1 ${text.slice(1)}`;
+  if (!/^[lI|!\]irtT]$/.test(text) || after.length === 0) return text;
+  const opensLine = before === undefined || before === '•';
+  const [first = '', second = ''] = wordsOf(after.join(' '));
+  const isCounted =
+    opensLine &&
+    /[lI|]/.test(text) &&
+    (isFood(first) ||
+      (text !== 'I' && first) ||
+      (isFood(second) && /^(?:large|small|medium|whole|ripe|red|green)$/.test(first)) ||
+      /^(?:\d\/\d|[¼-¾⅐-⅞])/.test(after[0]!));
+  return isCounted || (isUnit(after[0]) && first !== 'can') ? '1' : text;
+}
+
+/** Whether a word stands where an amount does, and is none or an unlikely one. */
+function isSuspect(text: string, next: string | undefined, opensLine: boolean): boolean {
+  if (/^\d?[%¥]/.test(text) && (opensLine ? !/^\d/.test(text) : false)) return true;
+  if (!isUnit(next)) return false;
+  if (/^\d+$/.test(text))
+    return FALSE_FRACTION.test(text) && /^(?:cup|tsp|teaspoon|tbsp|tablespoon)/i.test(next!) && text !== '12';
+  if (FALSE_FRACTION.test(text)) return true;
+  return (
+    opensLine &&
+    text.length < 3 &&
+    !HAS_NUMBER.test(text) &&
+    !/^(?:an?|un|[•–—-])$/i.test(text) &&
+    /^\p{L}{2}/u.test(next!) &&
+    unitAt(next!, 0)?.kind !== 'piece'
+  );
+}
+
+/** Repairs a row where its context leaves no doubt, and marks the amounts that stay doubtful. */
+export function repairWords(words: Word[]): Word[] {
+  const texts = words.map(({ text }) =>
+    repairFigures(MISSPELLINGS.reduce((fixed, [wrong, right]) => fixed.replace(wrong, right), text)).replace(
+      RUN_TOGETHER,
+      '$1 $2',
+    ),
+  );
+  if (FALSE_BULLET.test(texts.join(' '))) texts[0] = '•';
+  return words.map((word, i) => {
+    const text = repairOne(texts[i]!, texts[i - 1], texts.slice(i + 1, i + 3));
+    const opensLine = i === (texts[0] === '•' ? 1 : 0);
+    // A step's number is dropped from the draft, so it does no harm if misread.
+    const isStepNumber = i === 0 && /^\d{1,2}[.)]$/.test(text);
+    return {
+      ...word,
+      text,
+      doubtful: !isStepNumber && (word.doubtful || isSuspect(text, texts[i + 1], opensLine)),
+    };
+  });
+}
