@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
@@ -24,6 +25,7 @@ export function TabStrip({
   isRail,
 }: BottomTabBarProps & { isRail: boolean }): ReactElement {
   const { colors } = useTheme();
+  const isFocused = useIsFocused();
   const clear = isRail
     ? { paddingTop: insets.top + space.l, paddingLeft: insets.left }
     : { paddingBottom: insets.bottom };
@@ -31,7 +33,7 @@ export function TabStrip({
     <View
       role="navigation"
       aria-label={t('common:mainNavigation')}
-      style={[clear, { backgroundColor: colors.elevation.level1 }]}
+      style={[clear, { backgroundColor: colors.elevation.level1 }, !isFocused && layout.covered]}
     >
       <View role="tablist" style={isRail ? styles.rail : styles.bar}>
         {state.routes.map((route, index) => {

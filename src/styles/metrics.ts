@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 } as const;
 export const corner = { field: 10, card: 14, dialog: 24, pill: 999 } as const;
@@ -13,5 +13,7 @@ export const layout = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
   wrap: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: space.s },
   stack: { gap: space.m },
+  /** Takes a screen in the background out of the keyboard's reach on web, and keeps its layout. */
+  covered: Platform.OS === 'web' ? ({ visibility: 'hidden' } as object) : {},
   readingColumn: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' },
 });

@@ -1,12 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  Platform,
-  Pressable,
-  type PressableProps,
-  type PressableStateCallbackType,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 interface Props extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress(): void;
@@ -19,20 +12,14 @@ interface KeyEvent {
   preventDefault(): void;
 }
 
-function feedback({
-  pressed,
-  hovered,
-}: PressableStateCallbackType & { hovered?: boolean }): ViewStyle | null {
-  if (pressed) return { opacity: 0.6 };
-  return hovered ? { opacity: 0.88 } : null;
-}
+const PRESSED = { opacity: 0.6 };
 
 /** Any pressable area. It shows the press, and on web gives each role the key that people expect of it. */
 export function Touchable({ style, role = 'button', onPress, ...props }: Props): ReactElement {
   // react-native-web answers Space on buttons only, and leaves Enter on a link to an href.
-  const missingKey = { button: null, link: 'Enter' }[role as string];
+  const missingKey = role === 'link' ? 'Enter' : role !== 'button' && ' ';
   const onKeyDown = (event: KeyEvent): void => {
-    if (props.disabled || event.key !== (missingKey === undefined ? ' ' : missingKey)) return;
+    if (props.disabled || event.key !== missingKey) return;
     event.preventDefault();
     onPress();
   };
@@ -42,7 +29,7 @@ export function Touchable({ style, role = 'button', onPress, ...props }: Props):
       {...(Platform.OS === 'web' && { onKeyDown })}
       role={role}
       onPress={() => onPress()}
-      style={state => [style, !props.disabled && feedback(state)]}
+      style={({ pressed }) => [style, pressed && PRESSED]}
     />
   );
 }

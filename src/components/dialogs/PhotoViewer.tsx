@@ -66,7 +66,7 @@ export function PhotoViewer({ photoPath, onClose }: { photoPath: string; onClose
                 {uri && (
                   <Image
                     source={{ uri }}
-                    alt={t('common:photo')}
+                    accessibilityLabel={t('common:photo')}
                     allowDownscaling={false}
                     onLoad={({ source }) => setAspect(source.width / source.height)}
                     style={{ width, height: width / aspect }}

@@ -35,7 +35,7 @@ export function DishPicture({ title, photoPath, height, style }: Props): ReactEl
       {uri && (
         <Image
           source={{ uri }}
-          alt=""
+          accessibilityLabel=""
           recyclingKey={uri}
           cachePolicy="none"
           style={StyleSheet.absoluteFill}

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation, useGoToLibrary } from '@/hooks/useAppNavigation';
@@ -35,12 +35,7 @@ export function Page({ title, isTab, actions, footer, scrolls = true, children }
     <KeyboardAvoidingView
       role="main"
       behavior="padding"
-      // On web a tab in the background would stay within the keyboard's reach.
-      style={[
-        layout.fill,
-        { backgroundColor: colors.background },
-        Platform.OS === 'web' && !isFocused && styles.hidden,
-      ]}
+      style={[layout.fill, { backgroundColor: colors.background }, !isFocused && layout.covered]}
     >
       <View
         style={[sides, { paddingTop: insets.top }, !isTab && { backgroundColor: colors.primaryContainer }]}
@@ -94,7 +89,6 @@ export function PageScroll({ children }: { children: ReactNode }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  hidden: { visibility: 'hidden' } as object,
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -68,7 +68,7 @@ export function EditorForm({ opened }: { opened: Recipe | null }): ReactElement 
         </>
       }
     >
-      <SourceBeside source={source}>
+      <SourceBeside draft={draft}>
         {draft && <DraftAdvice draft={draft} />}
         <TitleField control={control} change={change} autoFocus={!opened} />
         <PhotoField control={control} scans={source?.images ?? []} addPhoto={addPhoto} />

@@ -26,7 +26,7 @@ export function ScanPart({ photoPath, region = WHOLE, tallest, label = '' }: Pro
       {uri && (
         <Image
           source={{ uri }}
-          alt={label}
+          accessibilityLabel={label}
           contentFit="fill"
           onLoad={({ source }) => setImageAspect(source.width / source.height)}
           style={{

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { ChoicePill } from '@/components/atomic/ChoicePill';
@@ -7,16 +7,28 @@ import { Touchable } from '@/components/atomic/Touchable';
 import { PhotoViewer } from '@/components/dialogs/PhotoViewer';
 import { PageScroll } from '@/components/templates/Page';
 import type { ImportSource } from '@/core/importing/types';
+import type { Recipe } from '@/core/model';
 import { useIsWide } from '@/hooks/useIsWide';
 import { layout, space } from '@/styles/metrics';
 import { t } from '@/translations';
 import { ScanPart } from './ScanPart';
 
-function SourcePane({ source }: { source: ImportSource }): ReactElement {
+const LEAD_IN = 200;
+
+/** Where the line that holds `firstLine` starts. A page's recipe often comes after a long story. */
+function recipeStart({ text, images }: ImportSource, firstLine: string): number {
+  const found = images.length > 0 || !firstLine ? -1 : text.lastIndexOf(firstLine);
+  return found < 0 ? 0 : text.lastIndexOf('\n', found) + 1;
+}
+
+function SourcePane({ source, firstLine }: { source: ImportSource; firstLine: string }): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const start = recipeStart(source, firstLine);
   const { colors } = useTheme();
   const [zoomed, setZoomed] = useState<string | null>(null);
   return (
     <ScrollView
+      ref={scroller}
       role="region"
       aria-label={t('editor:showSource')}
       tabIndex={0}
@@ -34,8 +46,20 @@ function SourcePane({ source }: { source: ImportSource }): ReactElement {
         </Touchable>
       ))}
       <Text selectable variant="bodyLarge">
-        {source.text}
+        {(start > 0 ? source.text.slice(0, start) : source.text).trimEnd()}
       </Text>
+      {start > 0 && (
+        <Text
+          selectable
+          variant="bodyLarge"
+          onLayout={({ nativeEvent }) =>
+            scroller.current?.scrollTo({ y: nativeEvent.layout.y - LEAD_IN, animated: false })
+          }
+          style={styles.runOn}
+        >
+          {source.text.slice(start)}
+        </Text>
+      )}
       {zoomed && <PhotoViewer photoPath={zoomed} onClose={() => setZoomed(null)} />}
     </ScrollView>
   );
@@ -43,12 +67,13 @@ function SourcePane({ source }: { source: ImportSource }): ReactElement {
 
 /** The form, with what it was imported from at its side; a narrow window shows one of the two at a time. */
 export function SourceBeside({
-  source,
+  draft,
   children,
 }: {
-  source: ImportSource | null;
+  draft: Recipe | null;
   children: ReactNode;
 }): ReactElement {
+  const source = draft?.source ?? null;
   const isWide = useIsWide();
   const [wantsSource, setWantsSource] = useState(false);
   const hasToggle = source !== null && !isWide;
@@ -75,7 +100,9 @@ export function SourceBeside({
         <View style={[styles.form, coversForm && styles.hidden]}>
           <PageScroll>{children}</PageScroll>
         </View>
-        {source && (isWide || wantsSource) && <SourcePane source={source} />}
+        {source && (isWide || wantsSource) && (
+          <SourcePane source={source} firstLine={draft?.ingredients[0]?.text ?? ''} />
+        )}
       </View>
     </>
   );
@@ -86,5 +113,6 @@ const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   form: { flex: 1.3 },
   hidden: { display: 'none' },
+  runOn: { marginTop: -space.m },
   source: { gap: space.m, padding: space.l },
 });

@@ -25,7 +25,7 @@ export function TrayImage({ image, index, tray, progress }: Props): ReactElement
       <View style={{ backgroundColor: colors.surfaceVariant }}>
         <Image
           source={{ uri: image.uri }}
-          alt={t('imageImport:image', { number })}
+          accessibilityLabel={t('imageImport:image', { number })}
           contentFit="contain"
           style={[styles.thumbnail, { transform: [{ rotate: `${image.quarterTurns * 90}deg` }] }]}
         />

@@ -25,18 +25,13 @@ export function DishGrid({ recipes, listing, selectedIds, onToggle, header, empt
   const [width, setWidth] = useState(0);
   const narrowestTile = (width < 600 ? 148 : 220) * Math.max(1, fontScale * 0.8);
   const columns = Math.max(1, Math.floor((width - 2 * SIDE_PADDING) / narrowestTile));
-  const pictureHeight = Math.min(220, Math.round((width / columns) * 0.72));
   const open = (id: string, isLocked: boolean): void =>
     isLocked ? navigation.navigate('Premium', { recipeId: id }) : navigation.navigate('Recipe', { id });
 
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listing]);
 
   return (
-    // A covered screen measures 0 on web, which must not tear the list down.
-    <View
-      style={layout.fill}
-      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
-    >
+    <View style={layout.fill} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       {width > 0 && (
         <FlashList
           ref={list}
@@ -46,7 +41,7 @@ export function DishGrid({ recipes, listing, selectedIds, onToggle, header, empt
           renderItem={({ item }) => (
             <DishTile
               recipe={item}
-              pictureHeight={pictureHeight}
+              width={(width - 2 * SIDE_PADDING) / columns}
               isSelected={selectedIds?.has(item.id)}
               onOpen={open}
               onToggle={onToggle}

@@ -6,18 +6,26 @@ import { Stars } from '@/components/atomic/Stars';
 import { TagPill } from '@/components/atomic/TagPill';
 import { Touchable } from '@/components/atomic/Touchable';
 import { DishPicture } from '@/components/molecules/DishPicture';
-import type { RecipeSummary } from '@/core/model';
+import type { RecipeSummary, Tag } from '@/core/model';
 import { useIsLocked } from '@/hooks/useLibraryList';
 import { useTagsOf } from '@/hooks/useTagList';
 import { corner, space } from '@/styles/metrics';
 import { t } from '@/translations';
 import { formatMinutes } from '@/translations/formats';
 
-const SHOWN_TAGS = 2;
+/** How many tags fit whole on one line, by estimate, with room left for "+2". The first always shows. */
+function countFitting(tags: readonly Tag[], room: number): number {
+  let used = 0;
+  const overflowing = tags.findIndex(({ name }, index) => {
+    used += 32 + name.length * 6.2;
+    return used + (index < tags.length - 1 ? 18 : 0) > room;
+  });
+  return overflowing < 0 ? tags.length : Math.max(1, overflowing);
+}
 
 interface Props {
   recipe: RecipeSummary;
-  pictureHeight: number;
+  width: number;
   /** Undefined outside multi-select. */
   isSelected: boolean | undefined;
   onOpen(id: string, isLocked: boolean): void;
@@ -40,12 +48,13 @@ function Badge({
   );
 }
 
-export function DishTile({ recipe, pictureHeight, isSelected, onOpen, onToggle }: Props): ReactElement {
+export function DishTile({ recipe, width, isSelected, onOpen, onToggle }: Props): ReactElement {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const { id, title, rating, servings, photoPath } = recipe;
   const isLocked = useIsLocked(id);
   const tags = useTagsOf(recipe.tagIds);
+  const shownTags = countFitting(tags, (width - 30) / fontScale);
   const isSelecting = isSelected !== undefined;
   const minutes = (recipe.prepMin ?? 0) + (recipe.cookMin ?? 0);
   const name = [
@@ -73,7 +82,7 @@ export function DishTile({ recipe, pictureHeight, isSelected, onOpen, onToggle }
       <DishPicture
         title={title}
         photoPath={photoPath}
-        height={pictureHeight}
+        height={Math.min(220, Math.round(width * 0.76))}
         style={isLocked && styles.faded}
       />
       {isLocked && <Badge icon="lock" color={colors.secondary} side="right" />}
@@ -87,10 +96,10 @@ export function DishTile({ recipe, pictureHeight, isSelected, onOpen, onToggle }
             {title}
           </Text>
           <View style={styles.tags}>
-            {tags.slice(0, SHOWN_TAGS).map(tag => (
+            {tags.slice(0, shownTags).map(tag => (
               <TagPill key={tag.id} tag={tag} isSmall />
             ))}
-            {tags.length > SHOWN_TAGS && <Text variant="bodySmall">+{tags.length - SHOWN_TAGS}</Text>}
+            {tags.length > shownTags && <Text variant="bodySmall">+{tags.length - shownTags}</Text>}
           </View>
         </View>
         <View style={styles.facts}>
