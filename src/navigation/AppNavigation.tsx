@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { CrashGuard } from '@/components/templates/CrashGuard';
 import type { StackRoutes } from '@/schemas/routes';
@@ -42,7 +43,11 @@ export function AppNavigation(): ReactElement {
       }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={{
+          headerShown: false,
+          // On web a covered screen would get display: none, and a list would lose its place. Page hides it instead.
+          presentation: Platform.OS === 'web' ? 'transparentModal' : undefined,
+        }}
         screenLayout={({ children, navigation }) => (
           <CrashGuard onLeave={navigation.goBack}>{children}</CrashGuard>
         )}
