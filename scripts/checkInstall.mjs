@@ -28,7 +28,7 @@ async function expectAppAt(address) {
   for (const file of files) await get(file);
 }
 
-async function useCommand() {
+async function tryCommand() {
   assert.match(execFileSync(command, ['--help'], { encoding: 'utf8' }), /^Usage: recipe-library/);
   const dataFolder = path.join(folder, 'data');
   const server = spawn(command, {
@@ -52,7 +52,7 @@ try {
   writeFileSync(path.join(folder, 'package.json'), '{ "allowScripts": { "better-sqlite3": true } }');
   runNpm(['install', '--no-audit', '--no-fund', '--prefix', folder, source], { cwd: folder });
   assert.ok(!existsSync(path.join(folder, 'node_modules/react-native')), 'The phone toolchain came along.');
-  await useCommand();
+  await tryCommand();
   console.log('The installed command serves the app and its API.');
 } finally {
   rmSync(folder, { recursive: true, force: true });
