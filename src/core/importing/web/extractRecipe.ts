@@ -1,14 +1,15 @@
 import { toWebUrl } from '@/core/links';
 import { LIMITS } from '@/core/model';
+import { markBareNumbers } from '../text/numbering';
 import type { ImportedLine, ImportedRecipe } from '../types';
-import { chooseRecipe, listCount } from './chooseRecipe';
-import { completeRecipe, needsPage } from './complete';
-import { findJsonLdRecipes } from './jsonLd';
-import { findAttributeRecipes } from './microdata';
-import { parsePage } from './page';
+import { completeRecipe, needsPage, refineInlineRecipe } from './complete';
+import { chooseRecipe, listCount } from './markup/chooseRecipe';
+import { findJsonLdRecipes } from './markup/jsonLd';
+import { findAttributeRecipes } from './markup/microdata';
+import { parsePage } from './page/parsePage';
+import { surveyPage } from './page/survey';
+import { visibleRecipe } from './page/visibleRecipe';
 import { completeFromCard } from './recipeCard';
-import { surveyPage } from './survey';
-import { visibleRecipe } from './visibleRecipe';
 
 function readRecipe(html: string): ImportedRecipe | null {
   const linked = chooseRecipe(findJsonLdRecipes(html), html);
@@ -17,12 +18,18 @@ function readRecipe(html: string): ImportedRecipe | null {
 
   const page = parsePage(html);
   const inline = linked && listCount(linked) === 2 ? null : chooseRecipe(findAttributeRecipes(page), html);
-  const marked =
-    inline === 'index' || (linked && listCount(linked) >= (inline ? listCount(inline) : 0)) ? linked : inline;
   const { recipe, isConvincing } = visibleRecipe(surveyPage(page));
-  if (marked && (isConvincing || listCount(marked) > 0))
-    return completeRecipe(marked, recipe, marked !== linked);
+  const isInline =
+    inline !== null && inline !== 'index' && (!linked || listCount(inline) > listCount(linked));
+  const marked = isInline ? refineInlineRecipe(inline, recipe) : linked;
+  if (marked && (isConvincing || listCount(marked) > 0)) return completeRecipe(marked, recipe);
   return isConvincing && (inline !== 'index' || recipe.steps.length > 0) ? recipe : null;
+}
+
+/** A style sheet may set a step's number apart, with no full stop after it. */
+function withoutBareNumbers(steps: readonly ImportedLine[]): ImportedLine[] {
+  const lines = markBareNumbers(steps.map(({ text }) => ({ text, marker: null, width: text.length })));
+  return steps.map((step, i) => ({ ...step, text: lines[i]?.text ?? step.text }));
 }
 
 const within = (value: number | null, most: number): number | null =>
@@ -42,7 +49,7 @@ export function extractRecipe(html: string, pageUrl?: string): ImportedRecipe | 
   return {
     title: recipe.title.slice(0, LIMITS.titleLength).trim(),
     ingredients: withinLimits(recipe.ingredients),
-    steps: withinLimits(recipe.steps),
+    steps: withoutBareNumbers(withinLimits(recipe.steps)),
     notes: recipe.notes.slice(0, LIMITS.notesLength),
     servings: within(recipe.servings, LIMITS.servings),
     prepMin: within(recipe.prepMin, LIMITS.minutes),

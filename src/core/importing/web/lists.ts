@@ -4,7 +4,7 @@ import type { ImportedLine } from '../types';
 export type ListKind = 'ingredients' | 'steps';
 
 export function headingLine(name: string): ImportedLine {
-  return { text: /[:：]$/.test(name) ? name : `${name.replace(/ ?[.–-]$/, '')}:` };
+  return { text: /[:：]$/.test(name) ? name : `${name.replace(/ ?[.–—-]$/, '')}:` };
 }
 
 export function fitsHeading(name: string): boolean {

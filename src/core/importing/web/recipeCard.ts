@@ -1,13 +1,13 @@
 import { isFurniture } from '../text/furniture';
 import { readHeading } from '../text/headings';
 import type { ImportedLine, ImportedRecipe } from '../types';
-import { completeIngredients } from './complete';
-import { findIngredients } from './findLists';
+import { completeIngredients } from './completeLists';
 import { entriesOf, fitsHeading, headingLine } from './lists';
-import { markupLines } from './markupText';
-import { parsePage } from './page';
-import { joinNotes } from './pageNotes';
-import { surveyPage } from './survey';
+import { markupLines } from './markup/markupText';
+import { findLists } from './page/findLists';
+import { joinNotes } from './page/pageNotes';
+import { parsePage } from './page/parsePage';
+import { surveyPage } from './page/survey';
 
 // Each pattern opens with plain letters and only then looks back for its tag, which keeps the search fast.
 const INGREDIENTS_TAG = /ingredient(?<=<(?:div|section|ul)\s[^<>]{0,200})/g;
@@ -15,6 +15,7 @@ const STEPS_TAG =
   /(?:instruction|direction|method|preparation|steps)(?<=<(?:div|section|ol|ul)\s[^<>]{0,200})/;
 const NOTES_TAG = /-notes(?<=<(?:div|section)\s[^<>]{0,200}(?:recipes?|create|card)-notes)[^<>]{0,300}>/g;
 const LONGEST_INGREDIENTS = 60_000;
+const LONGEST_METHOD = 60_000;
 const LONGEST_NOTES = 12_000;
 const LONGEST_LEAD_IN = 400;
 
@@ -42,7 +43,8 @@ function withCardSections(ingredients: ImportedLine[], card: string): ImportedLi
   const sizes = lists.map(({ part, start }) => part.slice(start).match(/<li[\s>]/g)?.length ?? 0);
   if (sizes.reduce((sum, size) => sum + size) !== entriesOf(ingredients).length) {
     // The markup and the card disagree, which takes a closer reading.
-    return completeIngredients(ingredients, findIngredients(surveyPage(parsePage(card)))[0]?.lines ?? []);
+    const [seen] = findLists(surveyPage(parsePage(card)), 'ingredients', []);
+    return completeIngredients(ingredients, seen?.lines ?? []);
   }
   if (entriesOf(ingredients).length < ingredients.length) return ingredients;
   const rest = [...ingredients];
@@ -71,8 +73,9 @@ export function completeFromCard(recipe: ImportedRecipe, html: string): Imported
   if (start === null) return recipe;
   const rest = html.slice(html.lastIndexOf('<', start), start + LONGEST_INGREDIENTS);
   const card = rest.slice(0, STEPS_TAG.exec(rest)?.index);
-  const notesStart = searchFrom(html, NOTES_TAG, start + card.length);
-  const notes = notesStart === null ? [] : markupLines(contentAt(html, notesStart));
+  const below = html.slice(start + card.length, start + card.length + LONGEST_METHOD);
+  const notesStart = searchFrom(below, NOTES_TAG, 0);
+  const notes = notesStart === null ? [] : markupLines(contentAt(below, notesStart));
   if (readHeading(notes[0] ?? '')?.exact) notes.shift();
   return {
     ...recipe,

@@ -1,6 +1,6 @@
+import { readFacts, readMinutes } from '@/core/importing/text/facts';
+import type { ImportedRecipe } from '@/core/importing/types';
 import { numberAt } from '@/core/quantities/numbers';
-import { readFacts, readMinutes } from '../text/facts';
-import type { ImportedRecipe } from '../types';
 import { isNode, type SchemaNode } from './jsonLd';
 import { markupLine, plainValue, withoutEntities } from './markupText';
 import { schemaIngredients, schemaSteps } from './schemaLists';

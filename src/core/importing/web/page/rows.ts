@@ -1,10 +1,10 @@
-import { parseIngredient } from '@/core/quantities/parseIngredient';
-import type { Clues } from '../text/clues';
-import { NUTRIENTS } from '../text/vocabulary/pageWords';
-import { endsSentence, startsLowerCase } from '../text/words';
-import type { ListKind } from './lists';
-import { lineCount, linesOf, type PageElement, type PageLine } from './page';
-import { enclosing, type Span, type Survey } from './survey';
+import type { Clues } from '@/core/importing/text/clues';
+import { isBareAmount } from '@/core/importing/text/tables';
+import { endsSentence, startsLowerCase } from '@/core/importing/text/words';
+import type { ListKind } from '../lists';
+import { isAside, unclutteredLines } from './clutter';
+import { lineCount, linesOf, type PageElement, type PageLine, type Span } from './page';
+import type { Survey } from './survey';
 
 /** What the eye takes as one entry of a list, though the layout may have spread it over several lines. */
 export interface Row extends Span {
@@ -28,30 +28,6 @@ const LONGEST_AMOUNT = 22;
 const HEADING_TAG = /^(?:dt|legend|caption|summary)$/;
 const HEADING_NAME = /head(?:ing|er|line)|title|group-?name|subhead/;
 
-/** Buttons, captions, adverts and the like. A box that holds most of the span, or a list of amounts, is misnamed, not clutter. */
-function isClutter(survey: Survey, { element }: PageLine, { from, to }: Span): boolean {
-  const box = enclosing(survey, element, 'clutter', 'elsewhere');
-  if (!box || box.firstLine < from - 1 || (box.firstLine <= from + 1 && lineCount(box) * 2 > to - from))
-    return false;
-  const opening = survey.lines.slice(box.firstLine, Math.min(box.endLine, box.firstLine + 3));
-  const isMeasured = ({ text }: PageLine): boolean => {
-    const { amount, isFurniture, words } = survey.cluesOf(text);
-    return amount !== null && !isFurniture && words.length > 2 && !words.some(word => NUTRIENTS.has(word));
-  };
-  return opening.length < 2 || survey.purposeOf(box) === 'elsewhere' || !opening.every(isMeasured);
-}
-
-/** What some sites show inside a step: a tip, or the ingredients that it uses. */
-function isAside(survey: Survey, { element, text }: PageLine, span: Span): boolean {
-  const box = survey.namedAt(element);
-  if (!box || box.firstLine <= span.from - 1 || (box.firstLine === span.from && box.endLine >= span.to))
-    return false;
-  const purpose = survey.purposeOf(box);
-  const step = enclosing(survey, box, 'steps') ?? box.parent?.item;
-  if (!step || step.endLine <= span.from) return false;
-  return purpose === 'notes' || (purpose === 'ingredients' && !endsSentence(text));
-}
-
 function isSetApart({ element, isBold }: PageLine): boolean {
   const block = element.block ?? element;
   return (
@@ -60,13 +36,6 @@ function isSetApart({ element, isBold }: PageLine): boolean {
     HEADING_TAG.test(block.tag) ||
     HEADING_NAME.test(element.names + block.names)
   );
-}
-
-/** "600 g" or "2", with nothing measured. */
-function isBareAmount(text: string): boolean {
-  if (text.length > LONGEST_AMOUNT || !/^\p{N}/u.test(text)) return false;
-  const { quantity, item } = parseIngredient(text);
-  return quantity !== null && !/\p{L}{2}/u.test(item ?? '');
 }
 
 function groupLines(
@@ -96,7 +65,7 @@ function entryAround(survey: Survey, line: PageLine): PageElement | null {
   const isBare = isBareAmount(line.text);
   for (let box: PageElement | null = line.element; box && lineCount(box) <= MOST_CELLS; box = box.parent) {
     const foods = linesOf(survey, box).filter(
-      cell => cell !== line && cell.text.length > 2 && !isBareAmount(cell.text),
+      cell => cell.index !== line.index && cell.text.length > 2 && !isBareAmount(cell.text),
     );
     // "2 small" needs the next cell and "2 eggs" does not, which only the cells' differing markup can tell.
     const isOtherCell = (cell: PageLine): boolean =>
@@ -111,13 +80,14 @@ function entryAround(survey: Survey, line: PageLine): PageElement | null {
 }
 
 function ingredientGroups(survey: Survey, lines: readonly PageLine[]): Group[] {
-  const entries = new Map<PageLine, PageElement>();
+  const entries = new Map<number, PageElement>();
   for (const line of lines) {
-    const box = entries.has(line) ? null : entryAround(survey, line);
-    if (box) for (const cell of linesOf(survey, box)) entries.set(cell, box);
+    const box = entries.has(line.index) ? null : entryAround(survey, line);
+    if (box) for (const cell of linesOf(survey, box)) entries.set(cell.index, box);
   }
   return groupLines(lines, (last, line) => {
-    if (entries.has(last) || entries.has(line)) return entries.get(last) === entries.get(line);
+    if (entries.has(last.index) || entries.has(line.index))
+      return entries.get(last.index) === entries.get(line.index);
     // Cells that no element groups, as in a definition list.
     const isTorn = isBareAmount(last.text) && !survey.cluesOf(line.text).amount;
     return isTorn && line.element.block?.parent === last.element.block?.parent;
@@ -125,18 +95,28 @@ function ingredientGroups(survey: Survey, lines: readonly PageLine[]): Group[] {
 }
 
 function stepGroups(lines: readonly PageLine[]): Group[] {
-  const items = new Set(lines.flatMap(line => line.element.item ?? []));
+  const openings = new Map<PageElement | null, PageLine>();
+  for (const line of lines) if (!openings.has(line.element.item)) openings.set(line.element.item, line);
+  openings.delete(null);
+  const isName = (line: PageLine): boolean => isSetApart(line) && !endsSentence(line.text);
   return groupLines(lines, (last, line) => {
-    const { item } = line.element;
-    const isOpen = !endsSentence(last.text);
-    if (isOpen && isSetApart(last)) return false;
-    if (item && item === last.element.item && items.size > 1) return !line.element.heading;
-    return line.followsBreak && isOpen && !last.text.endsWith(':') && startsLowerCase(line.text);
+    if (isName(last) || line.element.heading) return false;
+    // An item is one step, unless it is the only item or opens with a name, as a section does.
+    const opening = openings.get(line.element.item);
+    if (opening && line.element.item === last.element.item && openings.size > 1 && !isName(opening))
+      return true;
+    const isWrapped = line.element.block?.tag === last.element.block?.tag && startsLowerCase(line.text);
+    return (
+      isWrapped &&
+      (line.followsBreak || last.text.length > 40) &&
+      !endsSentence(last.text) &&
+      !last.text.endsWith(':')
+    );
   });
 }
 
 export function rowsIn(survey: Survey, span: Span, kind: ListKind): Row[] {
-  const lines = survey.lines.slice(span.from, span.to).filter(line => !isClutter(survey, line, span));
+  const lines = unclutteredLines(survey, span);
   const hasWords = ({ text }: PageLine): boolean => /\p{L}/u.test(survey.cluesOf(text).text);
   const isLoneNumber = (line?: PageLine): boolean =>
     line !== undefined && /\d/.test(line.text) && !hasWords(line);

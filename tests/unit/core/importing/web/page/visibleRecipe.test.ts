@@ -1,5 +1,5 @@
 import { extractRecipe } from '@/core/importing/web/extractRecipe';
-import { each, INGREDIENTS, list, LISTS, METHOD, page, read, RECIPE, script, STEPS, WHOLE } from './pages';
+import { each, INGREDIENTS, list, LISTS, METHOD, page, read, RECIPE, script, STEPS, WHOLE } from '../pages';
 
 const CELLS = [
   ['200 g', 'pearl barley'],
@@ -12,6 +12,7 @@ const numbered = row => STEPS.map((text, i) => row(i + 1, text)).join('');
 test.each([
   ['a list', list(INGREDIENTS)],
   ['one paragraph', `<p>${INGREDIENTS.map(text => `– ${text}`).join('<br>')}</p>`],
+  ['preformatted text', `<pre>${INGREDIENTS.join('\n')}</pre>`],
   ['a table', `<table>${cells((amount, food) => `<tr><td>${amount}<td>${food}`)}</table>`],
   ['a table of blocks', `<table>${cells((amount, food) => `<tr><td><p>${amount}<td><p>${food}`)}</table>`],
   ['a definition list', `<dl>${cells((amount, food) => `<dt>${amount}<dd>${food}`)}</dl>`],
@@ -63,7 +64,7 @@ test.each([
     ['200 g Graupen', '2 Stangen Lauch'],
     ['Den Lauch in Ringe schneiden.'],
   ],
-  ['Ingrédients', 'Préparation', ["200 g d'orge", '2 poireaux'], ["Faites cuire l'orge 30 minutes."]],
+  ['Ingrédients', 'Préparation', ["200 g d'orge", '1 oignon'], ["Faites cuire l'orge 30 minutes."]],
   [
     'Składniki',
     'Przygotowanie',

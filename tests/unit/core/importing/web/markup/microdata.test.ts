@@ -1,4 +1,4 @@
-import { each, INGREDIENTS, list, LISTS, page, read, STEPS, WHOLE } from './pages';
+import { each, INGREDIENTS, list, LISTS, page, read, STEPS, WHOLE } from '../pages';
 
 const scope = (type, inner, property = '') =>
   `<div ${property && `itemprop="${property}"`} itemscope itemtype="https://schema.org/${type}">${inner}</div>`;
@@ -38,4 +38,11 @@ test("a teaser in the margin does not replace the page's own recipe", () => {
     '<a href="/tart" itemprop="name">Leek tart</a><meta itemprop="cookTime" content="PT9M">',
   );
   expect(read(page(LISTS + teaser))).toMatchObject({ ...WHOLE, cookMin: null });
+});
+
+test('a marked box loses its heading and buttons, and a list that is there twice counts once', () => {
+  const method = `<div itemprop="recipeInstructions"><h2>Method</h2>${list(STEPS, 'ol')}<button>Start cooking</button></div>`;
+  const ingredients = `<ul>${each('li itemprop="recipeIngredient"', INGREDIENTS)}</ul>`;
+  const inner = `<span itemprop="name">A. Cook</span>${ingredients}${ingredients}${method}`;
+  expect(read(page(scope('Recipe', inner)))).toMatchObject(WHOLE);
 });

@@ -1,4 +1,4 @@
-import { stripMarker } from '../text/markers';
+import { stripMarker } from '@/core/importing/text/markers';
 
 const SHORTEST_BLOB = 200;
 /** From the surest sign of a lost break to the least sure: a step's number, a missing space, any sentence's end. */

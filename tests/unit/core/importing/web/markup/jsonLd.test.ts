@@ -1,4 +1,4 @@
-import { INGREDIENTS, page, read, RECIPE, script, STEPS, WHOLE } from './pages';
+import { INGREDIENTS, page, read, RECIPE, script, STEPS, WHOLE } from '../pages';
 
 const json = JSON.stringify(RECIPE);
 

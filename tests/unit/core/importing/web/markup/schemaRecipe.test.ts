@@ -1,6 +1,6 @@
 import { decodeBuffer } from 'encoding-sniffer';
 import { parseIngredient } from '@/core/quantities/parseIngredient';
-import { INGREDIENTS, read, readMarkup, RECIPE, script, STEPS } from './pages';
+import { INGREDIENTS, read, readMarkup, RECIPE, script, STEPS } from '../pages';
 
 const step = (text, name?) => ({ '@type': 'HowToStep', name, text });
 const stepsOf = recipeInstructions => readMarkup({ recipeInstructions })?.steps;
@@ -40,6 +40,8 @@ describe('steps', () => {
     ['a numbered paragraph', STEPS.map((text, i) => `${i + 1}. ${text}`).join(' ')],
     ['wrapped lines', STEPS.join('\n').replace('in the ', 'in the\n')],
     ['numbered strings', STEPS.map((text, i) => `Step ${i + 1}: ${text}`)],
+    ['strings with bare numbers', STEPS.map((text, i) => `${i + 1} ${text}`)],
+    ['Markdown under a heading', ['Method', ...STEPS.map(text => text.replace('barley', '**barley**'))]],
     ['nested lists', [[STEPS.map(text => step(text))]]],
     ['an item list', { '@type': 'ItemList', name: 'Instructions', itemListElement: STEPS }],
     ['an object with numbers for keys', { ...STEPS.map(text => step(text)) }],

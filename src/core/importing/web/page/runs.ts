@@ -1,6 +1,8 @@
-import { declaresSection } from '../text/sections';
-import { DISH_PARTS } from '../text/vocabulary/kitchenWords';
-import { fitsHeading, type ListKind } from './lists';
+import { isFactLabel } from '@/core/importing/text/facts';
+import { declaresSection } from '@/core/importing/text/sections';
+import { DISH_PARTS } from '@/core/importing/text/vocabulary/kitchenWords';
+import { fitsHeading, type ListKind } from '../lists';
+import { rankOf } from './page';
 import type { Row } from './rows';
 
 /** Rows that follow each other and look alike. A list takes or leaves them together. */
@@ -59,30 +61,34 @@ function isNoise({ clues, line, isItem }: Row, kind: ListKind): boolean {
   return isFact || !/\p{L}/u.test(clues.text) || (clues.isFurniture && !(clues.namesFood && isItem));
 }
 
+/** Equipment may be listed first, and a label such as "Yield" has its value under it. */
+function isOtherMatter({ headings }: Run, kind: ListKind): boolean {
+  const heading = headings.at(-1);
+  if (!heading) return false;
+  if (heading.clues.heading) return heading.clues.heading.kind === 'notes' && opensOtherPart(heading, kind);
+  return kind === 'ingredients' && isFactLabel(heading.text) && !/serv[ei]\b/i.test(heading.text);
+}
+
 /** The rows up to the next part of the page, in runs. */
 export function runsOf(rows: readonly Row[], kind: ListKind): Run[] {
+  // What stands just above the list's own heading is the page's.
+  const start = rows.slice(0, 3).findIndex(({ clues }) => clues.heading?.kind === kind && !clues.namesFood);
+  const isPreceded = rows.slice(0, Math.max(0, start)).some(row => likeness(row, kind) >= 3);
   const runs: Run[] = [];
   let headings: Row[] = [];
-  for (const row of rows) {
+  for (const row of isPreceded ? rows : rows.slice(start + 1)) {
     if (runs.length > 0 && opensOtherPart(row, kind)) break;
-    if (isNoise(row, kind)) continue;
+    if (isNoise(row, kind) || (runs.length === 0 && rankOf(row.line) === 1)) continue;
     const run = headings.length === 0 ? runs.at(-1) : undefined;
     const last = run?.rows.at(-1);
+    const isAlike =
+      last?.shape === row.shape && (kind === 'ingredients' || last.isNumbered === row.isNumbered);
     if (isHeading(row, kind)) headings.push(row);
-    else if (
-      run &&
-      last?.shape === row.shape &&
-      (kind === 'ingredients' || last.isNumbered === row.isNumbered)
-    )
-      run.rows.push(row);
+    else if (run && isAlike) run.rows.push(row);
     else {
       runs.push({ headings, rows: [row] });
       headings = [];
     }
   }
-  // Equipment may be listed first.
-  return runs.filter(
-    ({ headings }) =>
-      !headings.slice(-1).some(row => row.clues.heading?.kind === 'notes' && opensOtherPart(row, kind)),
-  );
+  return runs.filter(run => !isOtherMatter(run, kind));
 }

@@ -1,11 +1,11 @@
+import { readClues } from '@/core/importing/text/clues';
+import { readHeading } from '@/core/importing/text/headings';
+import { stripMarker } from '@/core/importing/text/markers';
+import { declaresSection } from '@/core/importing/text/sections';
+import type { ImportedLine } from '@/core/importing/types';
 import { LIMITS } from '@/core/model';
-import { readClues } from '../text/clues';
-import { readHeading } from '../text/headings';
-import { stripMarker } from '../text/markers';
-import { declaresSection } from '../text/sections';
-import type { ImportedLine } from '../types';
+import { fitsHeading, headingLine } from '../lists';
 import { isNode, type SchemaNode } from './jsonLd';
-import { fitsHeading, headingLine } from './lists';
 import { markupLine, markupLines, markupParagraphs, plainValue } from './markupText';
 
 interface Entry {
@@ -15,6 +15,8 @@ interface Entry {
 }
 
 const DEEPEST_SECTION = 8;
+/** An object with none of these is a list that was written with numbers for keys. */
+const NODE_KEYS = ['@type', '@id', '@value', 'type', 'text', 'name', 'description'];
 const THIRDS: Record<string, string> = { 33: '⅓', 67: '⅔' };
 /** "Step 3", "instruction 0", "2". */
 const COUNTING_NAME = /^\P{N}{0,12}\d+\P{L}*$/u;
@@ -37,7 +39,7 @@ function collectEntries(value: unknown, entries: Entry[] = [], depth = 0): Entry
     if (children && (value['@type'] !== 'HowToStep' || !value.text)) {
       entries.push({ text: '', name });
       collectEntries(children, entries, depth + 1);
-    } else if (['@type', 'type', 'text', 'name', '@value', 'description'].some(key => key in value)) {
+    } else if (NODE_KEYS.some(key => key in value)) {
       entries.push({ text: entryText(value), name: value.text === name ? '' : name });
     } else collectEntries(Object.values(value), entries, depth + 1);
   }
@@ -53,7 +55,10 @@ function headingOf({ name }: Entry, text: string): ImportedLine[] {
 }
 
 /** Markup has no place for headings, so "For the sauce" is slipped in as a line like any other. */
-function withSlippedHeadings(list: readonly ImportedLine[]): ImportedLine[] {
+function withSlippedHeadings(lines: readonly ImportedLine[]): ImportedLine[] {
+  const opening = lines[0]?.text ?? '';
+  const namesList = /^\D{1,30}$/.test(opening) && readHeading(opening)?.exact;
+  const list = lines.slice(namesList ? 1 : 0);
   return list.map((line, i) => {
     const { text } = line;
     const next = list[i + 1]?.text;
@@ -113,6 +118,5 @@ export function schemaSteps(value: unknown): ImportedLine[] {
     const texts = paragraphs.map(text => stripMarker(text).text).filter(text => /\p{L}/u.test(text));
     return [...headingOf(entry, texts.join(' ')), ...texts.map(text => ({ text }))];
   });
-  const opening = steps[0]?.text ?? '';
-  return withSlippedHeadings(opening.length < 30 && readHeading(opening)?.exact ? steps.slice(1) : steps);
+  return withSlippedHeadings(steps);
 }

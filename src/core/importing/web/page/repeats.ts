@@ -1,5 +1,5 @@
+import { wordsOf } from '@/core/importing/text/words';
 import { unitAt } from '@/core/quantities/units';
-import { wordsOf } from '../text/words';
 
 const SHORTEST_REPEAT = 3;
 const SAME_SHARE = 0.7;

@@ -1,11 +1,12 @@
 import { decode } from 'html-entities';
+import { tidySpaces } from '@/core/importing/text/line';
+import { endsSentence, startsLowerCase } from '@/core/importing/text/words';
 import { LIMITS } from '@/core/model';
-import { tidySpaces } from '../text/line';
-import { endsSentence, startsLowerCase } from '../text/words';
+import { parsePage } from '../page/parsePage';
 import { isNode } from './jsonLd';
-import { parsePage } from './page';
 
 const TAG = /<\/?[a-z][\w:-]{0,20}(?:\s[^<>]*)?\/?>/i;
+const MARKDOWN_BOLD = /\*\*(\p{L}[^*]{0,200}[^*\s])\*\*/gu;
 const LONGEST_VALUE = LIMITS.notesLength;
 
 /** Publishing systems escape text that is already escaped, so "&amp;amp;" is common. */
@@ -26,7 +27,7 @@ export function plainValue(property: unknown): string {
 
 /** The lines of a property's text, without tags or entities. */
 export function markupLines(value: string): string[] {
-  const text = withoutEntities(value.slice(0, LONGEST_VALUE));
+  const text = withoutEntities(value.slice(0, LONGEST_VALUE)).replace(MARKDOWN_BOLD, '$1');
   if (!text.includes('<') || !TAG.test(text)) {
     return text.split(/[\n\r]|\\[nr]/).flatMap(line => tidySpaces(line) || []);
   }
@@ -35,7 +36,7 @@ export function markupLines(value: string): string[] {
 }
 
 export function markupLine(value: string): string {
-  return /[<&\\]/.test(value) ? markupLines(value).join(' ') : tidySpaces(value);
+  return /[<&*\\]/.test(value) ? markupLines(value).join(' ') : tidySpaces(value);
 }
 
 /** Lines, with those joined again that were only wrapped in mid-sentence. */

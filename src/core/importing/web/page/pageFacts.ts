@@ -1,14 +1,14 @@
-import { type Facts, isFactLabel, readFacts, readMinutes } from '../text/facts';
-import { lineCount, linesOf, type PageElement, type PageLine, textOf } from './page';
-import { enclosing, type Span, type Survey } from './survey';
+import { type Facts, isFactLabel, readFacts, readMinutes } from '@/core/importing/text/facts';
+import { lineCount, linesOf, type PageElement, type PageLine, type Span, textOf } from './page';
+import type { Survey } from './survey';
 
 const LINES_ABOVE = 60;
 const LINES_BELOW = 15;
-const LINES_PER_FACT = 4;
+const LINES_PER_FACT = 5;
 const LONGEST_FACT = 40;
 const FACT_NAMES = {
   servings: /servings|yield|portion|serves|persons|people/,
-  prepMin: /prep(?:aration)?[-_]{0,2}time|time[-_]{0,2}prep/,
+  prepMin: /prep[-_]{0,2}time|time[-_]{0,2}prep/,
   cookMin: /cook(?:ing)?[-_]{0,2}time|time[-_]{0,2}cook/,
 };
 
@@ -38,9 +38,7 @@ function namedFacts(survey: Survey, { from, to }: Span): Facts {
   const first = (pattern: RegExp, read: (text: string) => number | null): number | null => {
     for (const element of near) {
       const text =
-        pattern.test(element.names) && !enclosing(survey, element, 'elsewhere')
-          ? textOf(survey, element)
-          : '';
+        pattern.test(element.names) && !survey.boxesOf(element).elsewhere ? textOf(survey, element) : '';
       const value = text && text.length <= LONGEST_FACT ? read(text.replaceAll('\n', ' ')) : null;
       if (value) return value;
     }
@@ -61,7 +59,7 @@ export function findFacts(survey: Survey, lists: Span, anchor: number): Facts {
   const distance = ({ index }: PageLine): number => (index <= anchor ? anchor - index : (index - anchor) * 3);
   const stated = survey.lines
     .slice(span.from, span.to)
-    .filter(line => !line.isLink && !enclosing(survey, line.element, 'elsewhere'))
+    .filter(line => !line.isLink && !survey.boxesOf(line.element).elsewhere)
     .sort((a, b) => distance(a) - distance(b))
     .flatMap(
       line =>
