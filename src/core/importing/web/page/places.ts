@@ -6,7 +6,7 @@ import { lineCount, type Page, type PageElement, type PageLine, rankOf, type Spa
 import type { Survey } from './survey';
 
 /** A span that may open with a list. */
-export interface Place extends Span {
+interface Place extends Span {
   /** The level of the heading that it stands under, or 0. */
   rank: number;
 }
