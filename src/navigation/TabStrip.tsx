@@ -6,7 +6,7 @@ import { Text, useTheme } from 'react-native-paper';
 import { Glyph, type GlyphName } from '@/components/atomic/Glyph';
 import { Touchable } from '@/components/atomic/Touchable';
 import type { TabRoutes } from '@/schemas/routes';
-import { corner, layout, space } from '@/styles/metrics';
+import { corner, layout, RAIL_WIDTH, space } from '@/styles/metrics';
 import { t } from '@/translations';
 
 const ICONS: Record<keyof TabRoutes, [idle: GlyphName, current: GlyphName]> = {
@@ -70,7 +70,7 @@ export function TabStrip({
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row' },
-  rail: { width: 92, gap: space.xs },
+  rail: { width: RAIL_WIDTH, gap: space.xs },
   tab: { alignItems: 'center', gap: space.xs, paddingVertical: space.s },
   indicator: {
     paddingHorizontal: 18,

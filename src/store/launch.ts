@@ -10,13 +10,13 @@ export function launch(): AsyncThunk {
   return async dispatch => {
     await Promise.all([dispatch(openLibrary()), dispatch(startSettings()), dispatch(startTimers())]);
     await dispatch(startEntitlement());
+    void dispatch(loadSearchText());
   };
 }
 
 /** What can wait until the first screen is up. */
 export function finishLaunch(): Thunk {
   return dispatch => {
-    void dispatch(loadSearchText());
     dispatch(startSync());
   };
 }

@@ -4,6 +4,7 @@ export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 } as const;
 export const corner = { field: 10, card: 14, dialog: 24, pill: 999 } as const;
 
 export const TAP_TARGET = 44;
+export const RAIL_WIDTH = 92;
 export const READING_WIDTH = 720;
 /** From this window width the tabs become a side rail, and panes sit side by side. */
 export const WIDE_WINDOW = 840;

@@ -13,6 +13,8 @@ export async function startAppServer(env = {}) {
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');
+  const kill = () => child.kill('SIGKILL');
+  process.on('exit', kill);
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', chunk => {
       const address = /http:\/\/[\d.:]+/.exec(String(chunk));
@@ -21,7 +23,8 @@ export async function startAppServer(env = {}) {
     exited.then(() => reject(new Error('The server did not start. Has `npm run build` run?')));
   });
   async function stop() {
-    child.kill('SIGKILL');
+    process.off('exit', kill);
+    kill();
     await exited;
     rmSync(dataDir, { recursive: true, force: true });
   }

@@ -1,9 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { RecipeSummary } from '@/core/model';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { layout } from '@/styles/metrics';
+import { useIsWide } from '@/hooks/useIsWide';
+import { RAIL_WIDTH } from '@/styles/metrics';
 import { DishTile } from './DishTile';
 
 const SIDE_PADDING = 10;
@@ -20,10 +22,12 @@ interface Props {
 
 export function DishGrid({ recipes, listing, selectedIds, onToggle, header, empty }: Props): ReactElement {
   const navigation = useAppNavigation();
-  const { fontScale } = useWindowDimensions();
+  const window = useWindowDimensions();
   const list = useRef<FlashListRef<RecipeSummary>>(null);
-  const [width, setWidth] = useState(0);
-  const narrowestTile = (width < 600 ? 148 : 220) * Math.max(1, fontScale * 0.8);
+  const { left, right } = useSafeAreaInsets();
+  // Worked out rather than measured, which would cost a frame at launch.
+  const width = window.width - left - right - (useIsWide() ? RAIL_WIDTH : 0);
+  const narrowestTile = (width < 600 ? 148 : 220) * Math.max(1, window.fontScale * 0.8);
   const columns = Math.max(1, Math.floor((width - 2 * SIDE_PADDING) / narrowestTile));
   const open = (id: string, isLocked: boolean): void =>
     isLocked ? navigation.navigate('Premium', { recipeId: id }) : navigation.navigate('Recipe', { id });
@@ -31,31 +35,28 @@ export function DishGrid({ recipes, listing, selectedIds, onToggle, header, empt
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listing]);
 
   return (
-    <View style={layout.fill} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      {width > 0 && (
-        <FlashList
-          ref={list}
-          data={recipes}
-          numColumns={columns}
-          keyExtractor={recipe => recipe.id}
-          renderItem={({ item }) => (
-            <DishTile
-              recipe={item}
-              width={(width - 2 * SIDE_PADDING) / columns}
-              isSelected={selectedIds?.has(item.id)}
-              onOpen={open}
-              onToggle={onToggle}
-            />
-          )}
-          ListHeaderComponent={header}
-          ListEmptyComponent={empty}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          contentContainerStyle={styles.content}
+    <FlashList
+      ref={list}
+      data={recipes}
+      numColumns={columns}
+      drawDistance={200}
+      keyExtractor={recipe => recipe.id}
+      renderItem={({ item }) => (
+        <DishTile
+          recipe={item}
+          width={(width - 2 * SIDE_PADDING) / columns}
+          isSelected={selectedIds?.has(item.id)}
+          onOpen={open}
+          onToggle={onToggle}
         />
       )}
-    </View>
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    />
   );
 }
 

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useDeferredValue } from 'react';
 import { Hint } from '@/components/atomic/Hint';
 import { IconAction } from '@/components/atomic/IconAction';
 import { PillButton } from '@/components/atomic/PillButton';
@@ -45,6 +46,9 @@ function EmptyLibrary(): ReactElement {
 function StockedLibrary(): ReactElement {
   const controls = useLibraryFilter();
   const { recipes, isSearching } = useListedRecipes(controls.filter);
+  // Under another screen the list may lag, so that a save there does not wait for it.
+  const laggingRecipes = useDeferredValue(recipes);
+  const isFocused = useIsFocused();
   const [order] = useSortOrder();
   const selection = useSelection();
   const { selectedIds } = selection;
@@ -85,7 +89,7 @@ function StockedLibrary(): ReactElement {
       <SearchPill words={controls.filter.words} onChange={controls.setWords} />
       <FilterRow {...controls} />
       <DishGrid
-        recipes={recipes}
+        recipes={isFocused ? recipes : laggingRecipes}
         listing={JSON.stringify([controls.filter, order])}
         selectedIds={selectedIds}
         onToggle={selection.toggle}

@@ -52,9 +52,9 @@ export function openLibrary(): AsyncThunk {
   };
 }
 
-/** Far larger than the list rows, so it loads after the Library has painted. */
+/** Far larger than the list rows, so the Library does not wait for it. Should it fail, titles still match. */
 export function loadSearchText(): AsyncThunk {
   return async (dispatch, _getState, { database }) => {
-    dispatch(searchTextLoaded(await database.entries('searchText')));
+    dispatch(searchTextLoaded(await database.entries('searchText').catch(() => [])));
   };
 }
