@@ -40,7 +40,6 @@ const android: ExpoConfig['android'] = {
   // The template and libraries ask for these. The system's pickers need no storage access, and nothing is pushed.
   blockedPermissions: [
     'android.permission.READ_EXTERNAL_STORAGE',
-    'android.permission.WRITE_EXTERNAL_STORAGE',
     'android.permission.SYSTEM_ALERT_WINDOW',
     'android.permission.USE_BIOMETRIC',
     'android.permission.USE_FINGERPRINT',
@@ -66,7 +65,7 @@ const config: ExpoConfig = {
   experiments: { reactCompiler: true },
   plugins: [
     // The first plugin listed is the last to edit a file.
-    './plugins/withoutPush',
+    './plugins/withFewerPermissions',
     './plugins/withSiriIntents',
     './plugins/withAndroidShortcuts',
     [
