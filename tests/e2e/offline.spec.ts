@@ -96,6 +96,25 @@ test('the browser can install the app, and is asked to keep its data', async ({ 
   expect(await page.evaluate(() => globalThis.wasAsked)).toBe(true);
 });
 
+test("a click on a timer's notification closes it and brings the app forward", async ({ page, context }) => {
+  await page.goto('/timers');
+  await appIsStored(page);
+  // Only a real click may move the focus, so the worker's calls are recorded.
+  const calls = await context.serviceWorkers()[0].evaluate(async () => {
+    const calls = [];
+    WindowClient.prototype.focus = async function () {
+      calls.push(`focus ${new URL(this.url).pathname}`);
+      return this;
+    };
+    const notification = { close: () => calls.push('close') };
+    await new Promise(waitUntil =>
+      self.dispatchEvent(Object.assign(new Event('notificationclick'), { notification, waitUntil })),
+    );
+    return calls;
+  });
+  expect(calls).toEqual(['close', 'focus /timers']);
+});
+
 test.describe('the first load', () => {
   test.use({ serviceWorkers: 'block' });
 
