@@ -16,14 +16,21 @@ export interface Clues extends Line, Traits {
 const REMARK =
   /^(?:\*|(?:notes?|tips?|n\.?b|p\.?s|source|quelle|bron|fuente|fonte)\.? ?[:.!—-]|adapted from|recipe (?:adapted )?from|https?:|www\.)/i;
 
-export function readClues(line: Line): Clues {
-  const traits = readTraits(line.text);
-  return {
-    ...line,
-    ...traits,
-    heading: line.marker === 'number' ? null : readHeading(line.text, traits.words),
-    facts: line.marker === 'number' ? null : readFacts(line.text),
-    isFurniture: isFurniture(line.text, traits.words),
-    isRemark: !line.marker && REMARK.test(line.text),
-  };
+export function readClues({ text, marker, gapBefore, emphasis, doubt, width }: Line): Clues {
+  const traits = readTraits(text);
+  const isNumbered = marker === 'number';
+  // Faster than spreading two objects.
+
+  return Object.assign(traits, {
+    text,
+    marker,
+    gapBefore,
+    emphasis,
+    doubt,
+    width,
+    heading: isNumbered ? null : readHeading(text, traits.words),
+    facts: isNumbered ? null : readFacts(text),
+    isFurniture: isFurniture(text, traits.words),
+    isRemark: !marker && REMARK.test(text),
+  });
 }

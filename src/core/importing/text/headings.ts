@@ -20,10 +20,15 @@ const VOCABULARIES = [
   ['notes', NOTE_HEADINGS],
   ['page', PAGE_HEADINGS],
 ] as const;
+const KIND_OF = new Map(
+  VOCABULARIES.flatMap(([kind, phrases]) => [...phrases].map(phrase => [phrase, kind])),
+);
+const PHRASES = new Set(KIND_OF.keys());
 const MOST_WORDS = 12;
 const ARTICLES = wordSet('the recipe les la le die los gli de');
 /** Headings when alone, but common at the edge of other lines: "Process until smooth", "About 2 cups". */
 const ONLY_ALONE = wordSet('process about tip note ingredient direction related video bereiden preparare');
+const NUTRITION_TABLE = /^(?:nutrition|nährwert|voedingswaarde)[^.]{0,40}:/i;
 const ASIDE = /\([^()]*\)|\b\d ?x/gi;
 
 /** The part of a recipe or page that a line heads, if it is a heading in any known language. */
@@ -31,18 +36,18 @@ export function readHeading(text: string, allWords: readonly string[] = wordsOf(
   if (allWords.length > MOST_WORDS) return null;
   const words = /[(\d]/.test(text) ? wordsOf(text.replace(ASIDE, ' ')) : allWords;
   const start = words.length > 1 && ARTICLES.has(words[0] ?? '') ? 1 : 0;
-  const phrases = [words.join(' '), words.slice(start).join(' ')];
-  const [exactKind] = VOCABULARIES.find(([, known]) => phrases.some(phrase => known.has(phrase))) ?? [];
+  const exactKind = KIND_OF.get(words.join(' ')) ?? KIND_OF.get(words.slice(start).join(' '));
   if (exactKind) return { kind: exactKind, exact: true };
 
+  if (NUTRITION_TABLE.test(text)) return { kind: 'page', exact: true };
   // A sentence, an amount or a label with its value is no heading.
   if (/[.!]$|^\d|: ?\S/.test(text)) return null;
   const [first = '', last = ''] = [words[start], words.at(-1)];
-  for (const [kind, known] of VOCABULARIES) {
-    const opening = phraseLength(words, known, start);
-    const opens = opening > 1 || (opening === 1 && !ONLY_ALONE.has(first));
-    const closes = known.has(last) && !ONLY_ALONE.has(last) && !/[,(]/.test(text);
-    if ((opens || closes) && !COOKING_VERBS.has(first)) return { kind, exact: false };
-  }
-  return null;
+  if (COOKING_VERBS.has(first)) return null;
+  const opening = words.slice(start, start + phraseLength(words, PHRASES, start)).join(' ');
+  const closing = /[,(]/.test(text) ? '' : last;
+  const [kind] = [opening, closing].flatMap(phrase =>
+    ONLY_ALONE.has(phrase) ? [] : (KIND_OF.get(phrase) ?? []),
+  );
+  return kind ? { kind, exact: false } : null;
 }

@@ -18,6 +18,7 @@ const LEADING_AND = /^(?:and|&|plus|et|und|y|e|en) /i;
 const LEAD_IN =
   /\b(?:need(?: is| are)?|take|it['’]?s(?: just| only)?|faut|brauchst|braucht|nehme|necesitas|servono|precisa de|nodig):? |: | [-–—] /gi;
 const LONGEST_LEAD_IN = 120;
+const LONGEST_PIECE = 300;
 
 interface Piece extends Traits {
   text: string;
@@ -45,6 +46,12 @@ function splitAtAnd(item: string): string[] {
   return [item];
 }
 
+/** "1 lb beef 1 onion 2 cans beans" has lost its commas. */
+function splitAtAmounts(text: string): string[] {
+  const items = text.split(/(?<=\p{L}{3})(?<! (?:and|plus|about|into|for|from|with)) (?=\p{N})(?![^()]*\))/u);
+  return items.length > 2 && items.every(openingAmount) ? items : [text];
+}
+
 /** "finely chopped" and "at room temperature" belong to the item before them. */
 function isRemark({ amount, namesFood, words }: Piece): boolean {
   return (
@@ -61,7 +68,8 @@ export function splitItems(text: string): Omit<ItemRun, 'before'> {
     if (items.length > 0 && isRemark(piece)) items.push(`${items.pop()}, ${piece.text}`);
     else if (piece.commands || piece.words[0] === 'then')
       return { items, after: text.slice(piece.start).trim() };
-    else items.push(...(piece.text.length < 200 ? splitAtAnd(piece.text) : [piece.text]));
+    else if (piece.text.length > LONGEST_PIECE) items.push(piece.text);
+    else items.push(...splitAtAmounts(piece.text).flatMap(splitAtAnd));
   }
   return { items, after: '' };
 }

@@ -26,8 +26,12 @@ export interface Traits {
 }
 
 const MEASURE_INSIDE = /[\d¼-¾⅐-⅞] ?(?=\p{L})/gu;
-const SEVERAL_SENTENCES = /\p{L}{4}[.!?] \p{Lu}/u;
+const SEVERAL_SENTENCES = /[.!?](?<=\p{L}{4}.) \p{Lu}/u;
 const TEMPERATURE = /\d ?[°º℃℉]|\d{3} ?[CF]\b/;
+
+/** "180C for an hour" and "20 mins" open with a number that measures no food. */
+const OPENS_WITH_SETTING =
+  /^\d{3} ?[°º℃℉cf](?!\p{L}{2})|^[\d -]{1,8}(?:min(?:s|ute[ns]?)?|hours?|hrs?)\b(?! steak| rice| oats)/iu;
 
 export function isFood(word: string): boolean {
   return FOODS.has(word) || (word.endsWith('s') && FOODS.has(word.slice(0, -1)));
@@ -35,7 +39,7 @@ export function isFood(word: string): boolean {
 
 export function openingAmount(text: string): Traits['amount'] {
   const end = rangeAt(text, 0)?.at(-1)?.end;
-  if (end === undefined) return null;
+  if (end === undefined || OPENS_WITH_SETTING.test(text)) return null;
   if (unitAt(text, end + Number(text[end] === ' '))) return 'measured';
   if (/^-\p{L}/u.test(text.slice(end, end + 2))) return null;
   // "A" and "un" open more sentences than ingredients.
@@ -43,6 +47,7 @@ export function openingAmount(text: string): Traits['amount'] {
 }
 
 function hasMeasureInside(text: string): boolean {
+  if (!/\p{N}/u.test(text)) return false;
   return [...text.matchAll(MEASURE_INSIDE)].some(match => unitAt(text, match.index + match[0].length));
 }
 

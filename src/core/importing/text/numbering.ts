@@ -17,9 +17,9 @@ export function markBareNumbers(lines: readonly Line[]): Line[] {
     const [prefix, number] = (line.marker ? null : BARE_NUMBER.exec(line.text)) ?? [];
     if (!prefix) return line;
     const text = line.text.slice(prefix.length);
-    const { step, ingredient } = readTraits(text);
+    const { step, ingredient, isSentence } = readTraits(text);
     const isInTurn = Number(number) === expected || number === '1';
-    if (step - ingredient < (!isInTurn ? 7 : number === '1' ? 3.5 : 1.5)) return line;
+    if (step - ingredient < (!isInTurn ? 7 : number === '1' ? 3.5 : isSentence ? 0 : 1.5)) return line;
     expected = Number(number) + 1;
     return { ...line, text, marker: 'number' };
   });
@@ -49,7 +49,9 @@ export function joinStepParagraphs(lines: readonly Line[]): Line[] {
   let namesSteps = false;
   for (let i = 0, line = lines[0]; line; i += 1, line = lines[i]) {
     const ahead = line.marker === 'number' ? lines.slice(i + 1, i + 1 + MOST_PARAGRAPHS) : [];
-    const end = ahead.findIndex(other => !isStepParagraph(other));
+    const isAside = (other: Line, at: number): boolean =>
+      readHeading(other.text)?.kind === 'notes' && ahead[at + 1]?.marker === null;
+    const end = ahead.findIndex((other, at) => !isStepParagraph(other) && !isAside(other, at));
     const isName = line.text.length <= LONGEST_STEP_NAME && !endsSentence(line.text);
     // Nothing marks the end of the last step, so it takes one paragraph, and only if it is a mere name.
     const count =

@@ -1,3 +1,4 @@
+import { decode } from 'html-entities';
 import type { SourceLine } from '../types';
 import { tidySpaces } from './line';
 import { readMarkdown } from './markdown';
@@ -27,7 +28,7 @@ function withoutHashtags(line: string): string {
 
 /** The lines of pasted text, without what the mail program, chat app or Markdown put around them. */
 export function readPastedText(text: string): SourceLine[] {
-  const lines = text
+  const lines = decode(text, { scope: 'strict' })
     .split(LINE_END)
     .map(line => withoutHashtags(tidySpaces(line).replace(QUOTING, '').replace(CHAT_STAMP, '')));
   return readMarkdown(lines.map(withoutMailHeader));

@@ -59,6 +59,12 @@ function opensPart({ line: { heading, marker }, following: [next], under }: Plac
   return !marker && !(under === 'ingredients' && next?.amount === 'measured');
 }
 
+/** Steps on consecutive lines end at a blank line, unless more instructions follow it. */
+function endsTightList({ line, previous, following }: Place): boolean {
+  const isTight = !line.gapBefore && line.isSentence && previous?.isSentence === true;
+  return isTight && following[0]?.gapBefore === true && !following.slice(0, 2).some(other => other.step > 2);
+}
+
 export function toPlaces(lines: readonly Clues[], layout: Layout): Place[] {
   let under: Place['under'] = null;
   let numbered = 0;
@@ -72,9 +78,9 @@ export function toPlaces(lines: readonly Clues[], layout: Layout): Place[] {
     };
     if (line.heading && opensPart(place)) [under, numbered] = [line.heading.kind, 0];
     if (line.marker === 'number') numbered += 1;
-    // On a page, numbered steps end with their last number.
+    // A page goes on after its steps, often without a heading.
     const isLastNumber = numbered > 1 && !place.following.some(other => other.marker);
-    if (layout.isPage && under === 'steps' && isLastNumber) under = 'notes';
+    if (layout.isPage && under === 'steps' && (isLastNumber || endsTightList(place))) under = 'notes';
     return place;
   });
 }

@@ -94,7 +94,8 @@ const FREE_ORDER: Order = [
   ['steps', 'ingredientsHeading', -6],
   ['steps', 'ingredients', -5],
 ];
-const CLOSE_CALL = 0.75;
+/** A lead smaller than this is a close call. It marks few lines, so that a mark is worth a look. */
+const CLOSE_CALL = 1.5;
 
 const STATES = Object.values(PARTS).flatMap(part => Array<Part>(part.states).fill(part));
 
@@ -113,10 +114,15 @@ function movesOf(order: Order): Move[] {
 const PAGE_MOVES = movesOf(USUAL_ORDER);
 const FREE_MOVES = movesOf([...USUAL_ORDER, ...FREE_ORDER]);
 
-/** Chooses the roles that make the best reading of the whole text. */
+/** Adds to the lines the roles that make the best reading of the whole text. */
 export function placeLines(lines: readonly Clues[], layout: Layout): PlacedLine[] {
   const places = toPlaces(lines, layout);
-  const readings = places.map(place => Object.values(PARTS).flatMap(part => part.read(place)));
+  const parts = Object.values(PARTS);
+  const readings = places.map(place => {
+    const row: Reading[] = [];
+    for (const part of parts) row.push(...part.read(place));
+    return row;
+  });
   const totals = bestTotals(
     readings.map(row => row.map(reading => reading.points)),
     layout.isPage ? PAGE_MOVES : FREE_MOVES,
@@ -130,6 +136,10 @@ export function placeLines(lines: readonly Clues[], layout: Layout): PlacedLine[
       (total, state) => STATES[state]!.list !== list && row[best]! - total < CLOSE_CALL,
     );
     const reading = readings[i]![best]!;
-    return { ...line, list, role: reading.role, isCloseCall: isCloseCall || reading.isCloseCall === true };
+    return Object.assign(line, {
+      list,
+      role: reading.role,
+      isCloseCall: isCloseCall || reading.isCloseCall === true,
+    });
   });
 }

@@ -34,11 +34,11 @@ const keyWords = ({ words }: PlacedLine): string[] =>
 
 /** What the line's own wording says. */
 function shapePoints(line: PlacedLine, words: readonly string[]): number {
-  if (nameInPassing(line.text)) return 2;
+  if (nameInPassing(line.text)) return 0;
   const last = words.at(-1) ?? '';
   return weigh([
     [line.emphasis === 'title', 12],
-    [line.emphasis === 'heading', 2],
+    [line.emphasis === 'heading', 4],
     [words.some(word => DISHES.has(word) || isFood(word)), 2],
     [words.length > 1 && isTitleCase(line.text), 1],
     [words.length < 2, -1],

@@ -92,7 +92,7 @@ function cutAtMarkers(line: Line): Line[] {
 
 /** Takes the sentences that list ingredients out of a paragraph, and leaves the others together. */
 function cutItemRuns(line: Line, isUnderHeading: boolean): Line[] {
-  if (line.emphasis || (line.marker && !isUnderHeading)) return [line];
+  if (line.emphasis || !line.text.includes(' ') || (line.marker && !isUnderHeading)) return [line];
   const parts: Line[] = [];
   let prose: string[] = [];
   line.text.split(SENTENCE_END).forEach((sentence, i) => {

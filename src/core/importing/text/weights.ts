@@ -38,7 +38,8 @@ export function readAsOpening({ line, previous, following: [next], layout }: Pla
 
 /** The lists stand near each other, and another recipe's heading seldom parts them. */
 export function readAsInterlude({ line }: Place): Reading {
-  return skipped(line.heading?.exact && line.heading.kind === 'ingredients' ? -3 : -0.1);
+  const { exact, kind } = line.heading ?? {};
+  return skipped(exact && (kind === 'ingredients' || kind === 'steps') ? -4 : -0.1);
 }
 
 /** What it costs to start a new part at this line: a list seldom ends between two lines that look alike. */
@@ -47,8 +48,7 @@ export function breakPoints({ line, previous, under, layout }: Place): number {
     return 0;
   if (line.marker) return line.marker === previous.marker ? -2 : 0;
   if (line.isSentence || previous.isSentence || previous.heading || previous.emphasis) return 0;
-  if (!layout.isPage) return -1.5;
-  return under === 'ingredients' && previous.ingredient > 0 ? -0.75 : 0;
+  return !layout.isPage || (under === 'ingredients' && previous.ingredient > 0) ? -0.75 : 0;
 }
 
 export function readAsListHeading(list: List, { line, layout }: Place): Reading {
@@ -82,7 +82,7 @@ function itemPoints(list: List, { line, layout }: Place): number {
     (list === 'steps' ? line.step : line.ingredient) +
     weigh([
       [line.marker === 'number', list === 'steps' ? 1.5 : -1],
-      [line.isRemark, -4],
+      [line.isRemark, -3],
       [line.emphasis, -2],
       [list === 'ingredients' && isBare && startsLowerCase(line.text), 0.5],
       // A button in a language whose words are not known.
@@ -105,6 +105,9 @@ function readAsIntruder(list: List, { line, previous, under, layout }: Place, it
   if (line.facts && !isStep) return skipped(list === 'steps' ? -2 : -0.5);
   if (line.isFurniture && item < (marker ? 2.5 : 3.5)) return skipped(-1);
   if (marker) return null;
+  // A tip between two steps stays where it is of use. After the last, it is cheaper as a note.
+  if (line.isRemark)
+    return list === 'steps' ? { role: 'item', points: -1.5 } : line.namesFood ? null : skipped(-2);
   if (heading && heading.kind !== list && item < 2 && !declaresSection(line)) return skipped(-4);
   if (list !== 'steps' || !layout.isPage) return null;
   // Cards repeat a photo's credit, or the step's ingredients, under each step.
@@ -116,6 +119,7 @@ function readAsIntruder(list: List, { line, previous, under, layout }: Place, it
 
 /** The best that a line can do within a list, for each of the `STYLES`. */
 export function readInList(list: List, place: Place): Reading[] {
+  const { line } = place;
   const asItem = itemPoints(list, place);
   const intruder = readAsIntruder(list, place, asItem);
   if (intruder) return STYLES.map(() => intruder);
@@ -124,7 +128,7 @@ export function readInList(list: List, place: Place): Reading[] {
   const sectionGain = Math.min(section, leadsItems(list, place) ? 0.5 : -1.5);
   return STYLES.map(style => {
     const item = asItem + stylePoints(style, place);
-    const isCloseCall = Math.abs(section - item) < 0.5;
+    const isCloseCall = Math.abs(section - item) < (line.marker ? 2 : 0.5);
 
     if (section > item) return { role: 'section', points: sectionGain + context, isCloseCall };
     return item < -3 ? skipped(-3) : { role: 'item', points: item + context, isCloseCall };

@@ -33,6 +33,8 @@ export function phraseLength(words: readonly string[], phrases: ReadonlySet<stri
 }
 
 export function endsSentence(text: string): boolean {
+  // "Sale q.b." ends in an abbreviation.
+  if (/ \p{L}\.\p{L}\.$/u.test(text.slice(-5))) return false;
   return /[.!?…。！][\s)"'”’»*\p{Extended_Pictographic}\uFE0F]*$/u.test(text.slice(-12));
 }
 
@@ -42,7 +44,7 @@ export function startsLowerCase(text: string): boolean {
 
 /** Every word but the shortest starts with a capital. */
 export function isTitleCase(text: string): boolean {
-  return /^\p{Lu}/u.test(text) && !/ (?!with )\p{Ll}{4}/u.test(text);
+  return /^(?:\d+ )?\p{Lu}/u.test(text) && !/ (?!with )\p{Ll}{4}/u.test(text);
 }
 
 export function withoutAsides(text: string): string {

@@ -34,7 +34,7 @@ export const NOTE_HEADINGS = phraseSet(`
   notes, note, recipe notes, cook's notes, cook's note, chef's notes, chef's note, tips, tip, recipe tips
   recipe tip, top tip, cook's tip, chef's tip, expert tips, hints, variations, variation, substitutions, storage
   make ahead, do ahead, serving suggestions, serve with, equipment, special equipment, tools, utensils, description
-  about, ps, nb
+  about, information, additional information, good to know, ps, nb
   remarques, remarque, conseils, conseil, astuces, astuce, ustensiles, matériel, notizen, hinweise, hinweis
   tipps, tipp, anmerkungen, utensilien, zubehör, notas, nota, consejos, consejo, trucos, utensilios
   consigli, consiglio, conservazione, strumenti, dicas, dica, observações, notities, opmerkingen, keukenspullen

@@ -49,7 +49,7 @@ export const FOODS = wordSet(`
   almond anchovy apple avocado bacon banana basil bay bean beef beer berries bread breadcrumb broccoli broth butter
   buttermilk cabbage caper cardamom carrot cayenne celery cheddar cheese chicken chickpea chile chili chilies chilli
   chillies chive chocolate cilantro cinnamon clove cocoa coconut coffee coriander corn cornstarch cream cucumber cumin
-  dill egg eggplant essence extract feta fish flake flour fruit garlic ginger ham herb honey ice jam juice ketchup lamb
+  dill egg eggplant essence extract feta fish flake flour fruit garlic ghee ginger ham herb honey ice jam juice ketchup lamb
   lard leaves leek lemon lentil lettuce lime margarine mayo mayonnaise meat milk mint mozzarella mushroom mustard
   noodle nut nutmeg oat oil olive onion orange oregano paprika parmesan parsley pasta pea peanut pecan pepper pork
   potato potatoes powder prawn pumpkin raisin rice rosemary sage salmon salsa salt sausage scallion seed sesame
