@@ -22,6 +22,7 @@ const untranspiled = [
   'is-safe-filename',
   'content-disposition',
   'cookie',
+  'uuid',
   'standard-navigation',
 ];
 const shared = {

@@ -3,6 +3,10 @@ import Sqlite from 'better-sqlite3';
 /** The part of expo-sqlite that the app calls, on a real SQLite. Opening a name again gives the same data. */
 const databases = new Map();
 
+export function provideDatabase(name, bytes) {
+  databases.set(name, new Sqlite(bytes));
+}
+
 export async function openDatabaseAsync(name) {
   if (!databases.has(name)) databases.set(name, new Sqlite(':memory:'));
   const sqlite = databases.get(name);

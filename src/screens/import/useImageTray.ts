@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { IMAGE_LIMITS, type ImageProblem } from '@/core/importing/imageFile';
+import { IMAGE_LIMITS, type ImageProblem } from '@/core/importing/imageLimits';
 import { imagePicker } from '@/services/images/pickImages';
 import type { PickedImage } from '@/services/images/pickImages.types';
 import type { ScanInput } from '@/services/ocr/types';

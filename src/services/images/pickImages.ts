@@ -1,6 +1,6 @@
 import { Camera } from 'expo-camera';
 import { type ImagePickerResult, launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
-import { sizeProblem } from '@/core/importing/imageFile';
+import { sizeProblem } from '@/core/importing/imageLimits';
 import type { ImagePicker, PickedImage } from './pickImages.types';
 
 function picked({ assets }: ImagePickerResult): PickedImage[] {

@@ -1,4 +1,4 @@
-import type { ImageProblem } from '@/core/importing/imageFile';
+import type { ImageProblem } from '@/core/importing/imageLimits';
 
 export type PickedImage = { name: string | null } & (
   { uri: string; problem?: undefined } | { problem: ImageProblem }

@@ -1,4 +1,5 @@
-import { IMAGE_LIMITS, imageProblem } from '@/core/importing/imageFile';
+import { imageProblem } from '@/core/importing/imageFile';
+import { IMAGE_LIMITS } from '@/core/importing/imageLimits';
 import type { ImagePicker, PickedImage } from './pickImages.types';
 
 async function inspect(file: File): Promise<PickedImage> {
