@@ -36,6 +36,10 @@ function endOf({ premiumActive, expiresAt }: Grant, mark: number): number {
   return premiumActive ? Date.parse(expiresAt) : Math.min(Date.parse(expiresAt), mark);
 }
 
+export function isRunning(grant: Grant, mark: number): boolean {
+  return endOf(grant, mark) > mark;
+}
+
 export function judgeStanding({ trial, billing, server }: EntitlementSources): Standing {
   const trialEnd = trial.installDate + TRIAL_MS;
   const endsAt = Math.max(trialEnd, endOf(billing, trial.mark), endOf(server, trial.mark));

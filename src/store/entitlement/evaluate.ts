@@ -4,16 +4,22 @@ import { selectStanding } from './selectors';
 import { entitlementChanged, premiumEvaluated } from './slice';
 import { keepParts } from './storage';
 
-/** Judges premium by the clock as it is now. It does not store the mark, so two tabs never answer each other. */
+/** Judges premium by the clock as it is now. It stores only a changed verdict, so two tabs fall quiet. */
 export function evaluatePremium(): Thunk {
   return (dispatch, getState, { now }) => {
-    const { trial, acknowledged } = getState().entitlement;
-    if (!trial) return;
-    dispatch(entitlementChanged({ trial: advanceTrial(trial, now()) }));
+    const { trial: earlier, premium: wasPremium, acknowledged } = getState().entitlement;
+    if (!earlier) return;
+    const trial = advanceTrial(earlier, now());
+    dispatch(entitlementChanged({ trial }));
     const { phase } = selectStanding(getState());
-    dispatch(premiumEvaluated(phase !== 'ended'));
+    const isPremium = phase !== 'ended';
+    if (isPremium !== wasPremium) {
+      dispatch(premiumEvaluated(isPremium));
+      void dispatch(keepParts({ trial }));
+    }
     // A later ending deserves its own warning and notice.
-    if (phase === 'premium' && acknowledged !== phase) void dispatch(keepParts({ acknowledged: phase }));
+    if (phase === 'premium' && (acknowledged !== phase || !wasPremium))
+      void dispatch(keepParts({ acknowledged: phase }));
   };
 }
 

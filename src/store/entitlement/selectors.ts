@@ -9,3 +9,6 @@ export const selectStanding = createSelector(
   [(state: RootState) => state.entitlement],
   ({ trial, billing, server }): Standing => judgeStanding({ trial: trial ?? beginTrial(0), billing, server }),
 );
+
+/** The time that premium was last judged by. */
+export const selectMark = (state: RootState): number => state.entitlement.trial?.mark ?? 0;

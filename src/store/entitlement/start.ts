@@ -5,7 +5,7 @@ import type { AsyncThunk, Thunk } from '../types';
 import { checkBilling } from './billing';
 import { evaluatePremium, markTime } from './evaluate';
 import { startLockNotices } from './lockNotices';
-import { selectStanding } from './selectors';
+import { selectMark, selectStanding } from './selectors';
 import { checkServer } from './server';
 import { entitlementChanged } from './slice';
 import { loadPart, PARTS, storageKey } from './storage';
@@ -18,7 +18,7 @@ function watchClock(): Thunk {
   return (dispatch, getState) => {
     let timer: ReturnType<typeof setTimeout> | undefined;
     const schedule = (): void => {
-      const left = selectStanding(getState()).endsAt - (getState().entitlement.trial?.mark ?? 0);
+      const left = selectStanding(getState()).endsAt - selectMark(getState());
       clearTimeout(timer);
       timer = setTimeout(() => dispatch(markTime()), Math.min(left > 0 ? left : Infinity, LONGEST_WAIT_MS));
     };

@@ -36,3 +36,9 @@ export function keepParts(parts: Partial<StoredEntitlement>): AsyncThunk {
     await Promise.allSettled(changed.map(part => preferences.write(storageKey(part), parts[part])));
   };
 }
+
+/** The notice of expiry stays on screen, but does not come back after a restart. */
+export function noteEndShown(): AsyncThunk {
+  return (_dispatch, _getState, { preferences }) =>
+    preferences.write(storageKey('acknowledged'), 'ended').catch(() => undefined);
+}

@@ -2,21 +2,20 @@ export const premium = {
   title: 'Premium',
   daysLeft_one: '{{count}} day left',
   daysLeft_other: '{{count}} days left',
+  noEnd: 'No end date',
   trial: 'Free trial',
-  trialDetail: 'It ends on {{date}}, and you are never charged.',
-  subscribed: 'Premium is active',
-  subscribedDetail: 'Your subscription runs until {{date}}.',
-  subscribedForGood: 'Your subscription has no end date.',
+  subscribed: 'Subscribed',
   free: 'Free plan',
-  freeDetail: {
-    trial: 'Your trial ended on {{date}}.',
-    subscription: 'Your subscription ended on {{date}}.',
+  endsOn: {
+    trial: 'It ends on {{date}}, with no automatic charge.',
+    subscription: 'Premium is active until {{date}}.',
   },
+  endedOn: { trial: 'Your trial ended on {{date}}.', subscription: 'Your subscription ended on {{date}}.' },
   usage: '{{used}} of {{limit}} free recipes',
   lockedCount_one: '{{count}} recipe is locked',
   lockedCount_other: '{{count}} recipes are locked',
-  lockedShort: '{{count}} locked',
-  lockedDetail: 'Still stored and synced, exactly as saved',
+  overLimit: '{{count}} locked',
+  lockedDetail: 'Kept exactly as saved',
   lockedTitle: '“{{title}}” is locked',
   lockedBody:
     'Without Premium, your {{limit}} most recently updated recipes open. This one is stored exactly as you saved it, and Premium opens it at once.',
@@ -38,9 +37,9 @@ export const premium = {
   subscribe: 'Subscribe',
   restore: 'Restore',
   noCharge: 'No money is taken.',
-  terms: 'Subscribing adds {{count}} days, and does not renew.',
+  terms: 'No money is taken. A subscription lasts {{days}} days, and does not renew.',
   working: 'Please wait',
-  bought: 'You are subscribed. Everything is unlocked.',
+  bought: 'Thank you. All of Premium is yours.',
   restored: 'Your subscription is restored.',
   nothingToRestoreTitle: 'Nothing to restore',
   nothingToRestoreBody: 'No running subscription was found for this device or library.',
@@ -57,22 +56,21 @@ export const premium = {
   endingBody_other: '{{count}} recipes will lock, and cannot be opened or exported then. Nothing is erased.',
   seeWhich: 'See which',
   exportEverything: 'Export everything',
-  keepPremium: 'Keep Premium',
+  aboutPremium: 'View Premium',
   willLockTitle_one: '{{count}} recipe will lock',
   willLockTitle_other: '{{count}} recipes will lock',
-  willLockDetail: 'When Premium ends',
+  willLockBody: 'That happens when Premium ends. Nothing is erased, and until then you can export them all.',
   willLockHint:
     'Your {{limit}} most recently updated stay open. Edit or rate a recipe to make it one of them.',
   showMore: 'Show more',
 
   endedTitle: { trial: 'Your free trial has ended', subscription: 'Your subscription has ended' },
-  endedBody_zero: 'All your recipes still open. The multiplier and timers need Premium.',
+  endedBody_zero:
+    'You have {{used}} of {{limit}} free recipes, and they all still open. The multiplier and timers need Premium.',
   endedBody_one:
     '{{count}} recipe is locked, and nothing is erased. Your {{limit}} most recently updated still open.',
   endedBody_other:
     '{{count}} recipes are locked, and nothing is erased. Your {{limit}} most recently updated still open.',
-  showLocked: 'Show locked',
-  getPremium: 'Get Premium',
 
   justLocked_one: '“{{title}}” is now locked: the free plan opens your {{limit}} most recent recipes.',
   justLocked_other:
