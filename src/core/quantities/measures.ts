@@ -12,6 +12,8 @@ export interface Measure {
   isHyphenated: boolean;
 }
 
+// Far more than any ingredient has. Past it a line is a table, and is left unread.
+const MOST_MEASURES = 100;
 const LEADS_TO_NUMBER_WORD = 'of|from|or|plus|about|scant|ou|de|oder|von|di|van';
 // Figures anywhere; words only at the start, or where they cannot be mere prose.
 const CANDIDATE = new RegExp(
@@ -68,6 +70,7 @@ export function findMeasures(text: string): Measure[] {
     if (!measure || (leadsToWord && isProse(text, measure))) continue;
     measures.push(measure);
     from = measure.end;
+    if (measures.length > MOST_MEASURES) return [];
   }
   return measures;
 }

@@ -75,6 +75,7 @@ test.each([
   '1 cup and a half of milk',
   'two hundred grams of rice',
   'Fudge, cut into 2 cm cubes',
+  '1 g '.repeat(101),
 ])('gives no number for %j', text => {
   expect(parseIngredient(text)).toMatchObject({ quantity: null, parsed: false, amounts: [] });
 });
