@@ -7,6 +7,11 @@ export type RecentPlaces = { pane: string; place: ReadingPlace | null }[];
 
 export const PlaceKeeperContext = createContext<PlaceKeeper | null>(null);
 
+function boxOf(id: string, view: View, contentTop: number): LineBox {
+  const { top, height } = view.getBoundingClientRect();
+  return { id, top: top - contentTop, height };
+}
+
 /** Holds the line being read in place while its pane is laid out anew. */
 export class PlaceKeeper {
   private readonly lines = new Map<string, View>();
@@ -38,8 +43,9 @@ export class PlaceKeeper {
   }
 
   scrolledTo(offset: number): void {
-    // A new layout moves the scroll position too, and that is not the cook reading on.
-    if (this.isSettling || this.hasNewWidth() || Math.abs(offset - this.offset) < 1) return;
+    // A new layout, or another screen on top, moves the scroll position too, and that is not the cook reading on.
+    const isLayout = this.isSettling || this.width === 0 || this.hasNewWidth();
+    if (isLayout || Math.abs(offset - this.offset) < 1) return;
     this.offset = offset;
     this.remember(null);
   }
@@ -76,10 +82,7 @@ export class PlaceKeeper {
     if (content.height !== this.height) this.boxes = null;
     this.height = content.height;
     return (this.boxes ??= [...this.lines]
-      .map(([id, view]) => {
-        const { top, height } = view.getBoundingClientRect();
-        return { id, top: top - content.top, height };
-      })
+      .map(([id, view]) => boxOf(id, view, content.top))
       .sort((a, b) => a.top - b.top));
   }
 
@@ -92,10 +95,12 @@ export class PlaceKeeper {
       ({ pane, place }) => pane === this.pane || (place && this.lines.has(place.id)),
     );
     // A screen that another one covers has no size on web.
-    if (!latest || frame.height === 0) return false;
-    const line = this.measure().find(({ id }) => id === latest.place?.id);
-    const wanted = line && latest.place ? offsetOfPlace(latest.place, line, frame.height) : 0;
-    this.offset = Math.round(Math.max(0, Math.min(wanted, this.height - frame.height)));
+    if (!latest || !this.content || frame.height === 0) return false;
+    const { place } = latest;
+    const content = this.content.getBoundingClientRect();
+    const view = place && this.lines.get(place.id);
+    const wanted = view ? offsetOfPlace(place, boxOf(place.id, view, content.top), frame.height) : 0;
+    this.offset = Math.round(Math.max(0, Math.min(wanted, content.height - frame.height)));
     this.scroller?.scrollTo({ y: this.offset, animated: false });
     return this.offset > 0;
   }

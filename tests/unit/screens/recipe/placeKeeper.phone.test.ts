@@ -51,3 +51,13 @@ test('the scrolling that turning the device causes is not taken for reading on',
   catchUp();
   expect(topOfStep7()).toBe(180);
 });
+
+test('a late scroll event from a covered screen does not lose the place', () => {
+  const { pane, keeper, catchUp, topOfStep7 } = phonePane();
+  Object.assign(pane, { width: 0, offset: 0 });
+  keeper.contentResized();
+  keeper.scrolledTo(0);
+  pane.width = 320;
+  catchUp();
+  expect(topOfStep7()).toBe(180);
+});
