@@ -16,8 +16,9 @@ const LABELS = {
   prepMin: `(?:prep(?:aration|aracion|arazione|aracao|aro|are)?|active|hands[- ]on)(?:[ -]time| in)?|(?:vorbereitung|zubereitung|arbeit|voorbereiding|bereiding)(?:s?zeit|stijd)?|voorbereiden`,
   cookMin: `(?:cooks?|cooking|bake|baking)(?:[ -]time| in)?|cuisson|coccion|cocinado|cottura|cozimento|cozedura|(?:koch|back|gar)zeit|(?:kook|oven|bak)tijd`,
   otherTime: `(?:total|totale|additional|inactive|rest|resting|chill|chilling|cooling|rise|rising|marinate|marinating)(?: time)?|ready in|time|duree|repos|reposo|riposo|(?:gesamt|ruhe)zeit|dauer|(?:tiempo|tempo|temps)(?: totale?)?|totale tijd|wachttijd`,
-  makes: 'yields?|makes|ergibt|rendimento|rende',
-  servings: `serves|servings|feeds|portions|parts|personnes|portionen|personen|raciones|porciones|comensales|porzioni|dosi(?: per)?|porcoes|serve|porties|portioner|porsjoner`,
+  makes:
+    'yields?|makes|ergibt|rendimento|rende|(?:ingredient(?:s|es|i|en)|zutaten) (?:for|pour|fur|para|per|voor)',
+  servings: `serves|servings|feeds|portions|parts|(?:nombre de )?personnes|portionen|personen|raciones|porciones|comensales|porzioni|dosi(?: per)?|porcoes|serve|porties|portioner|porsjoner`,
 };
 type Kind = keyof typeof LABELS;
 const KINDS = Object.keys(LABELS) as Kind[];
@@ -48,6 +49,8 @@ export function readMinutes(text: string): number | null {
 function countAt(value: string): number | null {
   const number = numberAt(value, 0);
   if (!number || !(number.value > 0 && number.value <= LIMITS.servings)) return null;
+  // "1x" is a card's scale button.
+  if (/^x\b/.test(value.slice(number.end))) return null;
   // "Makes 2 cups" tells how much, not for how many.
   const kind = unitAt(value, number.end + Number(value[number.end] === ' '))?.kind;
   return kind && kind !== 'piece' ? null : number.value;
