@@ -32,7 +32,10 @@ export function importPage(
   return async (dispatch, _getState, { api }) => {
     const [page, reader] = await Promise.all([
       api.fetchPage(url, signal),
-      import('@/core/importing/readPage').catch(() => null),
+      import('@/core/importing/readPage').then(
+        ({ extractRecipe, readableText }) => ({ extractRecipe, readableText }),
+        () => null,
+      ),
     ]);
     if (!page.ok) return { failure: page.failure };
     if (!reader) return { failure: 'serverUnavailable' };

@@ -40,7 +40,13 @@ export function saveEdit(opened: Recipe | null, content: RecipeContent): AsyncTh
         if (keptOtherVersion) writer.putRecipe(asConflictedCopy(stored, newId()));
         const stamp = writer.stamp(stored?.updatedAt);
         const base = { ...(stored ?? opened ?? newDraft(newId(), stamp)), deleted: false };
-        writer.putRecipe(asSaved(withContent(base, content), stamp, writer.deviceId), stored);
+        // A photo that this editor left alone may have been replaced elsewhere, and its file is then gone.
+        const photoPath =
+          isStillSaved && content.photoPath === opened?.photoPath ? stored.photoPath : content.photoPath;
+        writer.putRecipe(
+          asSaved(withContent(base, { ...content, photoPath }), stamp, writer.deviceId),
+          stored,
+        );
         return { id: base.id, keptOtherVersion };
       }),
     );

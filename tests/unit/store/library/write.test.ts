@@ -52,6 +52,19 @@ describe('saving', () => {
     expect((await read(app, selectDrafts(app.getState())[0].id)).notes).toBe('first');
   });
 
+  it('never points at a photo that a crossing editor has replaced', async () => {
+    const app = await openTestStore();
+    const [old, replacement] = [
+      await app.dispatch(storePhoto('old', 'dish')),
+      await app.dispatch(storePhoto('new', 'dish')),
+    ];
+    const opened = await read(app, await app.add({ photoPath: old }));
+    await app.dispatch(saveEdit(opened, content({ photoPath: replacement })));
+    await app.dispatch(saveEdit(opened, content({ photoPath: old, notes: 'edited' })));
+    expect(await read(app, opened.id)).toMatchObject({ photoPath: replacement, notes: 'edited' });
+    expect([...app.services.photos.files.keys()]).toEqual([replacement]);
+  });
+
   it('shows nothing as saved when the write fails', async () => {
     const app = await openTestStore();
     app.services.database.transact = () => Promise.reject(new Error('database or disk is full'));
