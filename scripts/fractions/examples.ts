@@ -118,10 +118,12 @@ export function makeExamples(face: Typeface): Example[] {
       pick([FRACTIONS, FRACTIONS.slice(0, 6), DIGITS, `${DIGITS}111//`, OTHERS, OTHERS, OTHERS]),
     );
     const tile = face.glyphs.get(glyph)!;
+    // A fraction that a font lacks is borrowed from another, often a smaller one.
+    const shrink = FRACTIONS.includes(glyph) && Math.random() < 0.25 ? between(0.72, 0.95) : 1;
     const span =
-      FRACTIONS.includes(glyph) && Math.random() < 0.4
+      FRACTIONS.includes(glyph) && Math.random() < 0.35
         ? buildFraction(strip, face, glyph, Math.round(x), baseline, scale)
-        : { left: x, right: stamp(strip, tile, x, baseline, across, scale) };
+        : { left: x, right: stamp(strip, tile, x, baseline, across * shrink, scale * shrink) };
     printed.push({ ...span, glyph });
     x =
       span.right + clamp((tile.advance - tile.right + tile.left) * across + tracking, 0, 8) + pick([0, 0, 8]);

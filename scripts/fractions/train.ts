@@ -6,7 +6,7 @@ import { between, type Example, makeExamples, pick } from './examples';
 import { drawTypefaces } from './typefaces';
 
 const EXAMPLES = 400_000;
-const STEPS = 2_000_000;
+const STEPS = 1_600_000;
 const RATE = 0.012;
 const TARGET = path.join(__dirname, '../../src/core/importing/image/amounts/glyphWeights.json');
 

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { chromium } from '@playwright/test';
 import { FRACTIONS } from '@/core/importing/image/amounts/glyphNetwork';
 import type { Bitmap } from '@/core/importing/image/types';
+import { browserOptions } from '../chromium';
 
 export const DIGITS = '0123456789';
 export const OTHERS = 'aaabcdeeefggggghiijkllmnnoopqrrssttuvwxyzzzABCDEFGHJKLMNPQRSTUVWXYZ%%%%%%&&().,-–°"*';
@@ -31,7 +32,7 @@ function toGlyph({ pixels, advance }: { pixels: string; advance: number }): Glyp
 /** Draws each font's glyphs in Chromium, once with lining figures and once with old-style ones. */
 export async function drawTypefaces(files: string[]): Promise<Typeface[]> {
   const characters = [...new Set(`${FRACTIONS}${DIGITS}${OTHERS}/⁄`)];
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch(browserOptions());
   const page = await browser.newPage();
   const typefaces: Typeface[] = [];
   for (const file of files) {

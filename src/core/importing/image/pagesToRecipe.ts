@@ -10,6 +10,7 @@ import { findParagraphs, type Paragraph } from './layout/paragraphs';
 import { bodySize, toPhrase } from './layout/phrases';
 import { measureRows } from './layout/rows';
 import { stitch } from './layout/stitch';
+import { joinAmountColumns } from './layout/tables';
 import { findLargestTitle, isLarge } from './layout/title';
 import type { PrintedPage } from './types';
 
@@ -53,7 +54,7 @@ function toSourceLines(paragraphs: Paragraph[], body: number): SourceLine[] {
 export function pagesToRecipe(pages: readonly PrintedPage[]): { recipe: ImportedRecipe; text: string } {
   const sheets = stitch(pages.map((page, image) => dropMargins(dropNoise(levelPage(page, image)), page)));
   const columns = sheets
-    .flatMap(sheet => readColumns(sheet))
+    .flatMap(sheet => readColumns(joinAmountColumns(sheet)))
     .map(column => column.map(row => toPhrase(repairWords(row.words))));
   const body = bodySize(columns.flat());
   const lines = toSourceLines(findParagraphs(measureRows(columns), body), body);

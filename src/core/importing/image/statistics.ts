@@ -28,13 +28,13 @@ export interface Trend {
 }
 
 /** A straight line that ignores outliers (Theil–Sen). It stays level unless points lie `leastSpan` apart. */
-export function fitTrend(points: readonly Point[], leastSpan: number): Trend {
+export function fitTrend(points: readonly Point[], leastSpan: number, knownSlope?: number): Trend {
   const stride = Math.ceil(points.length / 40);
   const sample = points.filter((_, index) => index % stride === 0);
   const slopes = sample.flatMap(a =>
     sample.filter(b => b.x - a.x > leastSpan).map(b => (b.y - a.y) / (b.x - a.x)),
   );
-  const slope = slopes.length < 4 ? 0 : median(slopes);
+  const slope = knownSlope ?? (slopes.length < 4 ? 0 : median(slopes));
   const offset = median(points.map(({ x, y }) => y - slope * x));
   return { slope, at: x => offset + slope * x };
 }

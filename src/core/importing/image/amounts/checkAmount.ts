@@ -23,12 +23,13 @@ const WORD_SPACE = 0.34 * STRIP.capitals;
 const COMMON_SHORT_WORD = /^(?:[Aa]|an|as|at|be|by|de|do|et|[Ii][fnst]|l[ae]|no|o[fnrz]|so|to|up)[.,]?$/;
 
 const isFraction = ({ glyph }: SeenGlyph): boolean => FRACTIONS.includes(glyph);
+const isUnitWord = (text: string): boolean => /^\p{L}{2}/u.test(text) && unitAt(text, 0) !== null;
 const spell = (glyphs: SeenGlyph[]): string => glyphs.map(({ glyph }) => glyph).join('');
 
 /** Whether a word could be a number or hide a fraction. Engines read ½ as "%", "14", "Ya" or "V2". */
 export function maySpellAmount({ text, confidence = 1 }: Reading): boolean {
   if (/[^\p{L}.,:;()'’-]/u.test(text)) return true;
-  if (text.length > 1 && unitAt(text, 0)) return false;
+  if (isUnitWord(text)) return confidence < 0.4;
   if (COMMON_SHORT_WORD.test(text) && confidence > 0.8) return false;
   return text.replace(/[.,()]/g, '').length < 3 || /^\(?[YV]\p{L}?(?:-|$)/u.test(text) || confidence < 0.6;
 }
@@ -72,14 +73,18 @@ function withFractions(word: Reading, { glyphs, spans }: Sight): Reading | null 
     /^\(?\d\/\d/.test(text) && (chance < 0.99 || text.includes(amount.normalize('NFKD').replace('⁄', '/')));
   const isLetters =
     /\p{L}/u.test(prefix) || /^\p{L}?\p{Ll}{3}/u.test(text)
-      ? !/^(?: |-|c|t)/.test(suffix) || chance < 0.99
+      ? !(suffix.startsWith('-') || unitAt(suffix.trim(), 0)) || chance < SURE
       : false;
-  if (isTyped || isLetters || /[gz/]/.test(amount)) return null;
+  if (isTyped || isLetters || (isUnitWord(text) && !isUnitWord(suffix.trim())) || /[gz/]/.test(amount))
+    return null;
   const isOdd = /[^(~]/.test(prefix) || /^[\d%]/.test(suffix) || /^0|\d\d/.test(amount);
-  const isContested = /^[2356789]\.?$/.test(text) && confidence > 0.85;
+  // Blurred old-style figures can look like small fractions.
+  const isContested = /^[2356789]\.?$/.test(text) && confidence > 0.5;
+  if (isContested && (chance < 0.995 || end - fractions[0]!.left < 0.7 * STRIP.capitals))
+    return { ...word, doubtful: confidence < SURE };
   return {
     text: prefix + amount + suffix,
-    confidence: SURE,
+    confidence: isOdd || chance < SURE ? confidence : SURE,
     doubtful: isOdd || isContested || chance < SURE || named.some(glyph => glyph.chance < 0.6),
   };
 }
@@ -112,8 +117,12 @@ function withDigits(word: Reading, { glyphs, spans }: Sight): Reading {
   if (seen.startsWith(`${digits.slice(0, -2)}0z`) && number.endsWith('02'))
     return agreed(`${number.slice(0, -2)}oz${rest}`);
   if (seen.startsWith(digits)) {
+    // "1 15 oz can": even a 1 does not stand this far from the next figure.
+    const isTwo = /^\d{2}/.test(number) && shown[1]!.left - shown[0]!.right > 1.6 * WORD_SPACE;
     return agreed(
-      number + (/^\p{L}{2}/u.test(rest) ? spaceAfter(shown[digits.length - 1]!.right, spans) : '') + rest,
+      (isTwo ? number.replace(/^./, '$& ') : number) +
+        (/^\p{L}{2}/u.test(rest) ? spaceAfter(shown[digits.length - 1]!.right, spans) : '') +
+        rest,
     );
   }
   const isContradicted =

@@ -27,8 +27,7 @@ export function seeGlyphs(strip: Bitmap, span: Span): SeenGlyph[] {
       const chance = Math.max(...chances.subarray(0, -1));
       const glyph = GLYPHS[chances.indexOf(chance)]!;
       const isTooLow =
-        FRACTIONS.includes(glyph) &&
-        (heightOf(box) < 0.8 * STRIP.capitals || STRIP.baseline - box.top < 0.76 * STRIP.capitals);
+        FRACTIONS.includes(glyph) && Math.min(heightOf(box), STRIP.baseline - box.top) < 0.6 * STRIP.capitals;
       return chances.at(-1)! > 0.5 || isTooLow ? [] : { left: box.left, right: box.right, glyph, chance };
     });
   const rank = ({ chance, left, right }: SeenGlyph): number => chance + WIDTH_BONUS * (right - left);

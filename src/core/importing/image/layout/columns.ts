@@ -1,11 +1,11 @@
 import { readHeading } from '@/core/importing/text/headings';
 import { openingAmount } from '@/core/importing/text/likeness';
 import { stripMarker } from '@/core/importing/text/markers';
-import { rangeAt } from '@/core/quantities/numbers';
-import { unitAt } from '@/core/quantities/units';
+
 import { enclose } from '../geometry';
 import { maxBy, mean } from '../statistics';
 import { bodySize, groupByRow, joinRow, type Phrase } from './phrases';
+import { isCell } from './tables';
 
 /** In capitals. */
 const NARROWEST_GUTTER = 1.15;
@@ -23,14 +23,6 @@ interface Split {
 const share = (phrases: Phrase[], test: (text: string) => unknown): number =>
   mean(phrases.map(({ text }) => Number(Boolean(test(text)))));
 
-/** A marker or an amount alone. A column of those is half of a table, and is read across. */
-function isCell(written: string): boolean {
-  const { text } = stripMarker(written);
-  const end = rangeAt(text, 0)?.at(-1)?.end ?? 0;
-  const unit = unitAt(text, text[end] === ' ' ? end + 1 : end);
-  return text.slice(unit?.end ?? end).trim().length < 3;
-}
-
 function scoreGutter(left: Phrase[], right: Phrase[], x: number, size: number): number {
   if (left.length < 2 || right.length < 2) return 0;
   const starts = groupByRow(right).map(row => row[0]!);
@@ -39,13 +31,7 @@ function scoreGutter(left: Phrase[], right: Phrase[], x: number, size: number): 
   const near = starts.filter(start => start.left - x < 3.5 * size);
   const paired = near.filter(start => ends.some(end => isBeside(start, end)));
   const facing = ends.filter(end => near.some(start => isBeside(start, end)));
-  if (
-    share(facing, isCell) > 0.6 ||
-    (share(starts, isCell) > 0.6 &&
-      starts.every(start => start.text.length < 20) &&
-      share(groupByRow(right).map(joinRow), text => /\p{L}{7}/u.test(text)) < 0.3)
-  )
-    return 0;
+  if (share(facing, isCell) > 0.6) return 0;
   // The wide spaces of justified text can line up for a few rows, but not their ends.
   const aligned = near.filter(a => near.some(b => a !== b && Math.abs(a.left - b.left) < 0.2 * size)).length;
   const width = x - enclose(facing).right;
@@ -84,6 +70,10 @@ function extentOf({ left, right, isClosed }: Split): { top: number; bottom: numb
   const size = bodySize(left);
   const [leftBox, rightBox] = [enclose(left), enclose(right)];
   const overhang = groupByRow(right.filter(phrase => phrase.bottom < leftBox.top));
+  const belowOverhang = enclose(right.filter(phrase => phrase.bottom >= leftBox.top)).top;
+  const startsHigher =
+    overhang.length > 3 ||
+    overhang.some(([row]) => row!.size < 1.2 * size && belowOverhang - row!.top < 2.4 * size);
   const rows = groupByRow(left).map(joinRow);
   const sequel = rows.find((row, i) => {
     const above = right.filter(phrase => phrase.bottom < row.top);
@@ -96,10 +86,9 @@ function extentOf({ left, right, isClosed }: Split): { top: number; bottom: numb
     return row.top > rightBox.bottom && (isStep || (isClosed && isApart && rows.length - i < 6));
   });
   return {
-    top:
-      overhang.length > 3
-        ? rightBox.top
-        : (rows.find(row => row.size < 1.4 * size || row.bottom > rightBox.top) ?? leftBox).top,
+    top: startsHigher
+      ? rightBox.top
+      : (rows.find(row => row.size < 1.4 * size || row.bottom > rightBox.top) ?? leftBox).top,
     bottom: sequel?.top ?? Math.max(leftBox.bottom, rightBox.bottom),
   };
 }

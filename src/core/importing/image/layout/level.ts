@@ -1,6 +1,6 @@
 import type { ImageRegion } from '@/core/importing/types';
 import { enclose, rotate } from '../geometry';
-import { clamp, fitTrend, median, sum } from '../statistics';
+import { clamp, fitTrend, median, quantile, sum } from '../statistics';
 import type { Point, PrintedLine, PrintedPage, PrintedWord } from '../types';
 import { type Phrase, toPhrase, type Word } from './phrases';
 
@@ -33,6 +33,17 @@ function regionOf(
   const [x, y] = [clamp(box.left / page.width, 0, 1), clamp(box.top / page.height, 0, 1)];
   const [right, bottom] = [clamp(box.right / page.width, 0, 1), clamp(box.bottom / page.height, 0, 1)];
   return { image, x, y, width: right - x, height: bottom - y };
+}
+
+function partAtWideGaps(lines: PrintedLine[]): PrintedLine[] {
+  const gapsOf = ({ words, angle, size }: PrintedLine): number[] =>
+    words.slice(1).map((word, i) => (word.x - along(words[i]!, angle, 1).x) / size);
+  // A typewriter's spaces are as wide as a narrow gutter.
+  const wide = clamp(1.7 * quantile(lines.flatMap(gapsOf), 0.4), WIDE_GAP, 2 * WIDE_GAP);
+  return lines.flatMap(line => {
+    const starts = [0, ...gapsOf(line).flatMap((gap, i) => (gap > wide ? i + 1 : []))];
+    return starts.map((start, i) => ({ ...line, words: line.words.slice(start, starts[i + 1]) }));
+  });
 }
 
 /** In a photo the margins lean. Lines that start one below the other show by how much, across the page. */
@@ -71,13 +82,7 @@ export function levelPage(page: PrintedPage, image: number): Phrase[] {
     const { x, y } = untilt(point);
     return { x, y: y - fan.at(y) * x };
   };
-  const parts = lines.flatMap(line => {
-    const starts = line.words.flatMap((word, i) => {
-      const end = i > 0 ? along(line.words[i - 1]!, line.angle, 1) : null;
-      return !end || word.x - end.x > WIDE_GAP * line.size ? i : [];
-    });
-    return starts.map((start, i) => ({ ...line, words: line.words.slice(start, starts[i + 1]) }));
-  });
+  const parts = partAtWideGaps(lines);
   const lean = findLean(
     parts.filter(part => part.words.length > 1).map(({ words, size }) => ({ ...unfan(words[0]!), size })),
   );

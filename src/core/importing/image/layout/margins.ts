@@ -25,8 +25,19 @@ export function dropNoise(phrases: Phrase[]): Phrase[] {
       sharedWidth(phrase, other) > -across * body && Math.abs(phrase.bottom - other.bottom) < down * body;
     const isBodySized = phrase.size > 0.7 * body && phrase.size < 1.45 * body;
     if (phrase.text.length < 4) {
-      const isSure = phrase.confidence > 0.75 && /\d|\p{L}{2}/u.test(phrase.text);
-      if (isSure && phrase.size > 0.5 * body && legible.some(other => isNear(other, 20, 0.6))) return true;
+      // The edge of the page reads as a stroke.
+      if (
+        /^[1lI]$/.test(phrase.text) &&
+        !legible.some(other => other.left > phrase.left && isNear(other, 12, 0.6))
+      ) {
+        return (
+          phrase.confidence > 0.85 &&
+          phrases.some(other => other !== phrase && other.confidence > 0.7 && isNear(other, 0, 3))
+        );
+      }
+      const isSure =
+        (phrase.confidence > 0.75 || phrase.words[0]!.doubtful) && /\p{N}|\p{L}{2}/u.test(phrase.text);
+      if (isSure && phrase.size > 0.5 * body && legible.some(other => isNear(other, 35, 0.9))) return true;
       return isBodySized && legible.some(other => isNear(other, 5, 0.5) || (isSure && isNear(other, 0, 2.6)));
     }
     const isInText = isBodySized && legible.some(other => isNear(other, 0, 3) || isNear(other, 5, 0.5));

@@ -102,7 +102,9 @@ function continues(paragraph: Paragraph, next: Row, style: Style): boolean {
 
   const isOpening = paragraph.length === 1;
   // A bullet that went unread leaves its item looking indented.
-  const mayRunOn = last.isFull || !(next.opensWithAmount || /^\p{Lu}/u.test(next.text));
+  const mayRunOn =
+    (last.isFull && !(next.words[0]!.doubtful && first.opensWithAmount)) ||
+    !(next.opensWithAmount || /^\p{Lu}/u.test(next.text));
   if (
     first.marker &&
     mayRunOn &&
@@ -114,7 +116,7 @@ function continues(paragraph: Paragraph, next: Row, style: Style): boolean {
   if (isOpening && shift > INDENT)
     return (
       !(endsSentence(last.text) && !startsLowerCase(next.text) && next.words.length > 4) &&
-      !(isNewItem && shift < 1.1)
+      !(isNewItem && first.opensWithAmount && shift < 1.1)
     );
   if (isOpening && shift < -INDENT)
     return !first.opensWithAmount && last.words.length > 3 && !(isNewItem && shift > -1.3);

@@ -4,7 +4,11 @@ import { LARGE, type Paragraph } from './paragraphs';
 
 export function isLarge([row, ...rest]: Paragraph, body: number): boolean {
   const isWorded = /\p{L}{3}/u.test(row.text) && row.marker !== 'bullet';
-  return isWorded && rest.length < 3 && row.size > (/^\p{Ll}/u.test(row.text) ? 1.3 : 1) * LARGE * body;
+  return (
+    isWorded &&
+    rest.length < 3 &&
+    row.size > (/^\p{Ll}/u.test(row.text) || row.opensWithAmount ? 1.2 : 1) * LARGE * body
+  );
 }
 
 /** The paragraph in the largest type, unless that names the chapter and the recipe's own name follows. */
@@ -18,7 +22,7 @@ export function findLargestTitle(paragraphs: Paragraph[], body: number): Paragra
     return (
       size *
       Math.min(1, confidence + 0.2) *
-      (words.length > 1 ? 1 : 0.85) *
+      (words.length > 1 ? 1 : 0.75) *
       (1 - 0.2 * Math.min(1, paragraphs.indexOf(rows) / 10))
     );
   });

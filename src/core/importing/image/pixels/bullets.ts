@@ -10,7 +10,7 @@ function isCheckbox({ width, data }: Bitmap, mark: Mark): boolean {
   const isInked = (x: number, y: number): boolean => data[y * width + x]! >= 0.7 * INKED;
   const covers = (length: number, test: (along: number, depth: number) => boolean): boolean =>
     Array.from({ length }, (_, along) => [0, 1, 2].some(depth => test(along, depth))).filter(Boolean).length >
-    0.88 * length;
+    (mark.left < STRIP.margin + 4 ? 0.78 : 0.9) * length;
   return (
     mark.area < 0.65 * widthOf(mark) * heightOf(mark) &&
     covers(widthOf(mark), (x, depth) => isInked(mark.left + x, mark.top + depth)) &&
@@ -33,18 +33,25 @@ function isBullet(strip: Bitmap, mark: Mark): boolean {
   return floats || isSolid || isCheckbox(strip, mark);
 }
 
-/** Erases a strip's bullets and returns where they were. Engines read them as "e", "o", "+" or a digit. */
+/** Part of a rule between columns. */
+const isUprightRule = (mark: Mark): boolean =>
+  heightOf(mark) > 1.25 * capitals && widthOf(mark) < 0.25 * capitals;
+
+/** Erases a strip's bullets and rules, and returns where the bullets were. Engines read them as "e", "o", "+" or a digit. */
 export function liftBullets(strip: Bitmap): Mark[] {
   const marks = findMarks(strip).marks.filter(mark => mark.area > 6);
-  const bullets = marks.filter(
+  const lifted = marks.filter(
     mark =>
-      isBullet(strip, mark) &&
-      marks.every(other => other === mark || sharedWidth(mark, other) < -0.27 * capitals),
+      (isBullet(strip, mark) || isUprightRule(mark)) &&
+      marks.every(
+        other =>
+          other === mark || sharedWidth(mark, other) < (other.left < mark.left ? -0.55 : -0.24) * capitals,
+      ),
   );
-  for (const { left, right } of bullets) {
+  for (const { left, right } of lifted) {
     for (let row = 0; row < strip.data.length; row += strip.width) {
       strip.data.fill(0, row + Math.max(0, left - 3), row + right + 3);
     }
   }
-  return bullets;
+  return lifted.filter(mark => !isUprightRule(mark));
 }

@@ -62,17 +62,22 @@ function chain(groups: Mark[][], reach: (left: Mark[], right: Mark[]) => number)
   return chains.map(({ marks }) => marks.sort((a, b) => a.left - b.left));
 }
 
-function measure(marks: Mark[]): TextRun {
-  const feet = marks.map(mark => ({ x: centreOf(mark).x, y: mark.bottom }));
+/** `slope` is given for a run too short to show its own. */
+function measure(marks: Mark[], slope?: number): TextRun {
+  const whole = enclose(marks);
+  // A fraction's numerator is off the baseline, and would tip the vote among few marks.
+  const isRaised = (mark: Mark): boolean =>
+    widthOf(whole) < 2 * heightOf(whole) && whole.bottom - mark.bottom > 0.36 * heightOf(whole);
+  const feet = marks.filter(mark => !isRaised(mark)).map(mark => ({ x: centreOf(mark).x, y: mark.bottom }));
   const height = median(marks.map(heightOf));
-  const rough = fitTrend(feet, 5 * height);
+  const rough = fitTrend(feet, 5 * height, slope);
   // Tails and commas hang below the baseline, and in a short word they can be the majority.
   const level = quantile(
     feet.map(({ x, y }) => y - rough.at(x)),
     marks.length < 10 ? 0.2 : 0.35,
   );
   const standing = feet.filter(({ x, y }) => Math.abs(y - rough.at(x) - level) < 0.2 * height);
-  const baseline = fitTrend(standing, 4 * height);
+  const baseline = fitTrend(standing, 4 * height, slope);
   const rises = marks.map(mark => baseline.at(centreOf(mark).x) - mark.top);
   const size = Math.max(quantile(rises, 0.92), Math.min(Math.max(...rises), 1.45 * median(rises)));
   return { ...enclose(marks), marks, baseline, size };
@@ -84,7 +89,8 @@ export function bandAt({ baseline, size, left, right }: TextRun, x: number): Box
 }
 
 function looksLikeText({ marks, baseline, size }: TextRun, letterSize: number): boolean {
-  if (marks.length < 3) return size > 0.8 * letterSize && size < (marks.length + 2) * letterSize;
+  if (marks.length < 4)
+    return size > (marks.length < 3 ? 0.8 : 0.5) * letterSize && size < (marks.length + 2) * letterSize;
   const standing = marks.map(mark => Math.abs(mark.bottom - baseline.at(centreOf(mark).x)) < 0.15 * size);
   return mean(standing.map(Number)) >= (marks.length < 8 ? 0.3 : 0.45) && Math.abs(baseline.slope) < 0.2;
 }
@@ -97,7 +103,7 @@ function takeInStrays(run: TextRun, strays: Mark[]): void {
     return sharedHeight(mark, band) >= 0.7 * Math.min(heightOf(mark), heightOf(band));
   });
   for (const mark of near) {
-    if (mark.right > run.right && mark.left - run.right < 0.7 * run.size) run.right = mark.right;
+    if (mark.right > run.right && mark.left - run.right < 0.8 * run.size) run.right = mark.right;
   }
   for (const mark of near.reverse()) {
     const reach = mark.area > 0.02 * run.size ** 2 ? 2.6 : 0.3;
@@ -127,14 +133,26 @@ export function findTextRuns(marks: Mark[], letterSize: number): TextRun[] {
     phrases.filter(marks => marks.length > 1 || heightOf(marks[0]!) > 0.75 * letterSize),
     (left, right) => (Math.min(left.length, right.length) < 4 ? 5 : 3),
   );
-  const found = lines
-    .map(measure)
+  const measured = lines.map(marks => measure(marks));
+  const isLong = (run: TextRun): boolean => widthOf(run) > 11 * run.size && run.marks.length > 11;
+  const long = measured.filter(isLong).slice(0, MOST_RUNS);
+  const found = measured
+    .map(run => {
+      if (isLong(run)) return run;
+      const guide = maxBy(
+        long,
+        other => Math.min(0, sharedWidth(run, other)) - Math.abs(other.top - run.top),
+      );
+      return guide && Math.abs(guide.top - run.top) < 8 * run.size
+        ? measure(run.marks, guide.baseline.slope)
+        : run;
+    })
     .filter(run => looksLikeText(run, letterSize))
     .sort((a, b) => b.marks.length - a.marks.length)
     .slice(0, MOST_RUNS);
   const isPartOf = (run: TextRun, other: TextRun): boolean =>
     other.marks.length > run.marks.length &&
-    sharedWidth(run, other) > (run.marks.length < 3 ? -0.5 * other.size : 0.8 * widthOf(run)) &&
+    sharedWidth(run, other) > (run.marks.length < 4 ? -0.7 * other.size : 0.8 * widthOf(run)) &&
     sharedHeight(run, bandAt(other, centreOf(run).x)) > 0.35 * Math.min(heightOf(run), other.size);
   const runs = found.filter(run => !found.some(other => isPartOf(run, other)));
   const owned = new Set(runs.flatMap(run => run.marks));
