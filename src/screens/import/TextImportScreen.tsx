@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { Hint } from '@/components/atomic/Hint';
@@ -14,6 +14,18 @@ import { serif } from '@/styles/fonts';
 import { corner, layout, space } from '@/styles/metrics';
 import { t } from '@/translations';
 import { PasteButton } from './PasteButton';
+
+const TYPING_PAUSE_MS = 200;
+
+/** The text as it was at the last pause, so that a long one is not split again at every keystroke. */
+function useSettled(text: string): string {
+  const [settled, setSettled] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return settled;
+}
 
 function Findings({ text }: { text: string }): ReactElement {
   if (!text.trim() || text.length > LONGEST_PASTED_TEXT) return <Hint isLive>{t('importing:textHint')}</Hint>;
@@ -34,7 +46,7 @@ export function TextImportScreen(): ReactElement {
   const { colors } = useTheme();
   const navigation = useAppNavigation();
   const { text, sourceUrl, change, toDraft } = usePaste();
-  const settledText = useDeferredValue(text);
+  const settledText = useSettled(text);
   const [state, setState] = useState<'typing' | 'refused' | 'importing'>('typing');
   const isTooLong = text.length > LONGEST_PASTED_TEXT;
   const error = isTooLong
