@@ -1,1 +1,24 @@
-export const bookmarks = {} as const;
+export const bookmarks = {
+  title: 'Bookmarks file',
+  invitation: 'Import your bookmarks',
+  hint: 'In your browser’s bookmark manager, export your bookmarks as an HTML file. Then choose which links to import.',
+  noLinks: 'No links found',
+  noLinksBody: 'Choose the HTML file that your browser exports, saved as UTF-8. Only web links count.',
+  tooLargeBody:
+    'A bookmarks file can hold {{links}} links and {{megabytes}} MB, in folders up to {{nesting}} deep.',
+  links_one: '{{count}} link',
+  links_other: '{{count}} links',
+  selectAll: 'Select all',
+  selected: '{{count}} selected',
+  capped: 'One import takes up to {{limit}} links. Choose the file again afterwards for the rest.',
+  capReached: 'One import takes up to {{limit}} links.',
+  duplicate: { library: 'Already in your library', file: 'Duplicate in this file' },
+  progress: '{{finished}} of {{total}} links',
+  tally: '{{done}} done, {{failed}} failed',
+  keepsGoing: 'You can leave this screen. Recipes arrive under To review.',
+  state: { pending: 'Pending', running: 'Importing', done: 'Done', failed: 'Failed' },
+  cancelled: 'Cancelled',
+  interrupted: 'Interrupted when the app closed',
+  retry: 'Retry failed',
+  review: 'Review recipes',
+} as const;
