@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import type { ChosenFile } from '@/hooks/useChosenFile';
 import { t } from '@/translations';
 import type { GlyphName } from '../atomic/Glyph';
@@ -12,11 +12,10 @@ interface Props {
   title: string;
   invitation: { icon: GlyphName; title: string; body: string };
   chosen: ChosenFile<unknown>;
-  children?: ReactNode;
 }
 
 /** The first step of an import from a file. */
-export function ChooseFilePage({ title, invitation, chosen, children }: Props): ReactElement {
+export function ChooseFilePage({ title, invitation, chosen }: Props): ReactElement {
   const { problem, isReading, choose } = chosen;
   return (
     <Page
@@ -26,7 +25,6 @@ export function ChooseFilePage({ title, invitation, chosen, children }: Props): 
       }
     >
       {problem && <Callout tone="problem" icon="file-alert-outline" {...problem} />}
-      {children}
       <EmptyState {...invitation}>{isReading && <Spinner label={t('sharing:reading')} />}</EmptyState>
     </Page>
   );

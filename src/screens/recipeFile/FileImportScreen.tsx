@@ -6,6 +6,7 @@ import { Hint } from '@/components/atomic/Hint';
 import { PillButton } from '@/components/atomic/PillButton';
 import { Spinner } from '@/components/atomic/ProgressLine';
 import { Callout } from '@/components/molecules/Callout';
+import { WillLockNote } from '@/components/molecules/WillLockNote';
 import { ChooseFilePage } from '@/components/templates/ChooseFilePage';
 import { ColumnList } from '@/components/templates/ColumnList';
 import { Page } from '@/components/templates/Page';
@@ -69,6 +70,7 @@ export function FileImportScreen(): ReactElement {
         header={
           <>
             <Heading level={2}>{t('sharing:inFile', { count: rows.length })}</Heading>
+            <WillLockNote adding={rows.length} />
           </>
         }
         renderRow={row => <TitleRow {...row} />}
