@@ -2,9 +2,11 @@ import { readClues } from '@/core/importing/text/clues';
 import { readHeading } from '@/core/importing/text/headings';
 import { stripMarker } from '@/core/importing/text/markers';
 import { declaresSection } from '@/core/importing/text/sections';
+import { DISH_PARTS } from '@/core/importing/text/vocabulary/kitchenWords';
+import { wordsOf } from '@/core/importing/text/words';
 import type { ImportedLine } from '@/core/importing/types';
 import { LIMITS } from '@/core/model';
-import { fitsHeading, headingLine } from '../lists';
+import { entriesOf, fitsHeading, headingLine } from '../lists';
 import { isNode, type SchemaNode } from './jsonLd';
 import { markupLine, markupLines, markupParagraphs, plainValue } from './markupText';
 
@@ -90,6 +92,14 @@ function withPlainAmount(text: string): string {
   });
 }
 
+/** Where later sections have headings, a first line such as "Shortcrust dough" is one too. */
+function withFirstHeading(list: ImportedLine[]): ImportedLine[] {
+  const [first, ...rest] = list;
+  if (!first || /[\p{N}:,]/u.test(first.text) || entriesOf(rest).length === rest.length) return list;
+  const namesPart = fitsHeading(first.text) && DISH_PARTS.has(wordsOf(first.text).at(-1) ?? '');
+  return namesPart ? [headingLine(first.text), ...rest] : list;
+}
+
 export function schemaIngredients(value: unknown): ImportedLine[] {
   const entries = collectEntries(value);
   const ingredients = entries.flatMap(entry => {
@@ -107,7 +117,7 @@ export function schemaIngredients(value: unknown): ImportedLine[] {
       return /[\p{L}\p{N}]/u.test(whole) ? { text: whole.replace(/ ?,$/, '') } : [];
     });
   });
-  return withSlippedHeadings(ingredients);
+  return withFirstHeading(withSlippedHeadings(ingredients));
 }
 
 export function schemaSteps(value: unknown): ImportedLine[] {

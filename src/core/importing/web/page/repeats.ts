@@ -1,7 +1,7 @@
 import { wordsOf } from '@/core/importing/text/words';
 import { unitAt } from '@/core/quantities/units';
 
-const SHORTEST_REPEAT = 3;
+const SHORTEST_REPEAT = 2;
 const SAME_SHARE = 0.7;
 
 /** What stays the same when a line is shown in other units or for more people. */

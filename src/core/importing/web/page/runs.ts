@@ -13,6 +13,8 @@ export interface Run {
 }
 
 const LONGEST_HEADLINE = 90;
+/** Links to a printable copy give its size. */
+const FILE_SIZE = /\d ?[KM]B\b/;
 
 /** Evidence in points that the row is an entry of such a list: below 0 speaks against, and 2 is fair. */
 export function likeness({ clues, isNumbered }: Row, kind: ListKind): number {
@@ -57,7 +59,7 @@ function isNoise({ clues, line, isItem }: Row, kind: ListKind): boolean {
       (clues.isFurniture && clues.step < 2 && !(isItem && clues.isSentence))
     );
   }
-  const isFact = clues.facts !== null && !clues.namesFood;
+  const isFact = (clues.facts !== null || FILE_SIZE.test(clues.text)) && !clues.namesFood;
   return isFact || !/\p{L}/u.test(clues.text) || (clues.isFurniture && !(clues.namesFood && isItem));
 }
 

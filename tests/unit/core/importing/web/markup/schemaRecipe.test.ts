@@ -95,6 +95,11 @@ describe('text', () => {
     expect(ingredientsOf(lines)).toEqual(['BASE:', '2 cups oats', 'For the top:', '3 plums', 'Salt']);
   });
 
+  test('a first line that names a part is a heading only where later sections have one', () => {
+    expect(ingredientsOf(['Pie dough', '2 cups oats', 'For the top', '3 plums'])?.[0]).toBe('Pie dough:');
+    expect(ingredientsOf(['Pie dough', '2 cups oats', '3 plums'])?.[0]).toBe('Pie dough');
+  });
+
   test('ingredients in one string are parted at its breaks', () => {
     expect(ingredientsOf(INGREDIENTS.join('<br>'))).toEqual(INGREDIENTS);
   });
