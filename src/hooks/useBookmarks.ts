@@ -21,7 +21,7 @@ import { useAppDispatch, useAppSelector } from './useStore';
 
 async function readLinks(file: IncomingFile): Promise<FileReading<Bookmark[]>> {
   const { fileBytes, links, nesting } = BOOKMARK_LIMITS;
-  const { parseBookmarks } = await import('@/core/importing/bookmarks/parseBookmarks');
+  const { parseBookmarks } = await import('@/core/importing/readPage');
   const bookmarks = file.size > fileBytes ? null : parseBookmarks(await file.text());
   if (!bookmarks) {
     const limits = { links: links.toLocaleString('en'), megabytes: fileBytes / 1e6, nesting };
