@@ -24,16 +24,24 @@ export function compareRecency(a: RecipeSummary, b: RecipeSummary): number {
   return a.id < b.id ? -1 : 1;
 }
 
-/** `savedByRecency` is every saved recipe of `recipes`, in `compareRecency` order. */
-export function decideAccess(
-  recipes: Access['recipes'],
-  savedByRecency: readonly RecipeSummary[],
-  premium: boolean,
-): Access {
-  const savedCount = savedByRecency.length;
+/** One pass that keeps only the contenders for the 40 places, which is far cheaper than sorting the library. */
+export function decideAccess(recipes: Access['recipes'], premium: boolean): Access {
+  const saved = Object.values(recipes).filter(isSaved);
+  const savedCount = saved.length;
   const lockedCount = premium ? 0 : Math.max(0, savedCount - FREE_RECIPE_LIMIT);
-  const lastAccessible = lockedCount > 0 ? (savedByRecency[FREE_RECIPE_LIMIT - 1] ?? null) : null;
-  return { savedCount, lockedCount, lastAccessible, recipes };
+  if (lockedCount === 0) return { savedCount, lockedCount, lastAccessible: null, recipes };
+
+  const contenders: RecipeSummary[] = [];
+  const trimToLimit = (): RecipeSummary | null => {
+    contenders.sort(compareRecency).length = FREE_RECIPE_LIMIT;
+    return contenders.at(-1) ?? null;
+  };
+  let last: RecipeSummary | null = null;
+  for (const recipe of saved) {
+    if (last && compareRecency(recipe, last) > 0) continue;
+    if (contenders.push(recipe) === 2 * FREE_RECIPE_LIMIT) last = trimToLimit();
+  }
+  return { savedCount, lockedCount, lastAccessible: trimToLimit(), recipes };
 }
 
 export function isLocked(access: Access, recipe: RecipeSummary): boolean {

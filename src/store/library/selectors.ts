@@ -23,10 +23,7 @@ export const selectDrafts = createSelector([selectRecipeTable], recipes =>
     .sort(compareRecency),
 );
 
-export const selectAccess = createSelector(
-  [selectRecipeTable, selectSavedRecipes, selectIsPremium],
-  decideAccess,
-);
+export const selectAccess = createSelector([selectRecipeTable, selectIsPremium], decideAccess);
 
 export function selectIsLocked(state: RootState, id: string): boolean {
   const recipe = selectSummary(state, id);
