@@ -37,3 +37,12 @@ export async function outlastTrial(page) {
   await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + 61 * DAY_MS);
   await page.clock.fastForward(61_000);
 }
+
+/** "Dish 1" is the least recently updated, and so the first to lock. */
+export const numberedDishes = count =>
+  Array.from({ length: count }, (_, index) => ({
+    title: `Dish ${index + 1}`,
+    ingredients: ['1 cup rice'],
+    steps: ['Bake 25 minutes.'],
+    notes: `saffron-${index + 1}-end`,
+  }));
