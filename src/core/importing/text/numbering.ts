@@ -5,7 +5,7 @@ import { readTraits } from './likeness';
 import { joined, type Line } from './line';
 import { endsSentence } from './words';
 
-const BARE_NUMBER = /^(\d{1,2})(?: ?[:–/-])? (?=\p{Lu}\p{Ll})/u;
+const BARE_NUMBER = /^(\d{1,2})(?: ?[:–/-])? ?(?=\p{Lu}\p{Ll})/u;
 /** A numbered step may run to this many paragraphs. */
 const MOST_PARAGRAPHS = 5;
 const LONGEST_STEP_NAME = 50;

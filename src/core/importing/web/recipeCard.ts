@@ -1,9 +1,11 @@
 import { isFurniture } from '../text/furniture';
 import { readHeading } from '../text/headings';
+import { stripMarker } from '../text/markers';
+import { wordsOf } from '../text/words';
 import type { ImportedLine, ImportedRecipe } from '../types';
 import { completeIngredients } from './completeLists';
 import { entriesOf, fitsHeading, headingLine } from './lists';
-import { markupLines } from './markup/markupText';
+import { markupLine, markupLines } from './markup/markupText';
 import { findLists } from './page/findLists';
 import { joinNotes } from './page/pageNotes';
 import { parsePage } from './page/parsePage';
@@ -17,6 +19,7 @@ const NOTES_TAG = /-notes(?<=<(?:div|section)\s[^<>]{0,200}(?:recipes?|create|ca
 const LONGEST_INGREDIENTS = 60_000;
 const LONGEST_METHOD = 60_000;
 const LONGEST_NOTES = 12_000;
+const SHORTEST_LOST_REMARK = 40;
 const LONGEST_LEAD_IN = 400;
 
 function searchFrom(html: string, pattern: RegExp, from: number): number | null {
@@ -32,6 +35,24 @@ function headingBefore(markup: string, isFirstList: boolean): ImportedLine[] {
   if (!line || (isFirstList && !line.element.heading && !line.isBold && !line.text.endsWith(':'))) return [];
   const isCardHeading = isFirstList && readHeading(line.text) !== null;
   return fitsHeading(line.text) && !isCardHeading && !isFurniture(line.text) ? [headingLine(line.text)] : [];
+}
+
+/** Plugins leave an ingredient's remark out of the markup when it is long. These are the card's lines with one. */
+function linesWithRemarks(ingredients: ImportedLine[], card: string): string[] {
+  const items = card.split(/<li[\s>]/).slice(1);
+  const entries = entriesOf(ingredients);
+  if (items.length !== entries.length) return [];
+  return entries.flatMap(({ text }, i) => {
+    const item = items[i] ?? '';
+    const bare = item.slice(item.indexOf('>') + 1, item.indexOf('</li>')).replace(/<[^<>]*>/g, '');
+    if (bare.length < text.length + SHORTEST_LOST_REMARK) return [];
+    const shown = stripMarker(markupLine(bare)).text;
+    const words = wordsOf(shown);
+    const goesOn =
+      shown.length >= text.length + SHORTEST_LOST_REMARK &&
+      wordsOf(text).every((word, at) => word === words[at]);
+    return goesOn ? shown : [];
+  });
 }
 
 function withCardSections(ingredients: ImportedLine[], card: string): ImportedLine[] {
@@ -80,6 +101,6 @@ export function completeFromCard(recipe: ImportedRecipe, html: string): Imported
   return {
     ...recipe,
     ingredients: withCardSections(recipe.ingredients, card),
-    notes: joinNotes(recipe.notes, notes.join('\n')),
+    notes: joinNotes(recipe.notes, [...linesWithRemarks(recipe.ingredients, card), ...notes].join('\n')),
   };
 }

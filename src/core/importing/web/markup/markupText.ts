@@ -7,6 +7,8 @@ import { isNode } from './jsonLd';
 
 const TAG = /<\/?[a-z][\w:-]{0,20}(?:\s[^<>]*)?\/?>/i;
 const MARKDOWN_BOLD = /\*\*(\p{L}[^*]{0,200}[^*\s])\*\*/gu;
+/** What a site's database move leaves before a fraction, a degree sign or a fixed space: "1Â½ cups". */
+const STRAY_LETTER = /Â(?=[\u00a0°¼-¾])/g;
 const LONGEST_VALUE = LIMITS.notesLength;
 
 /** Publishing systems escape text that is already escaped, so "&amp;amp;" is common. */
@@ -27,7 +29,9 @@ export function plainValue(property: unknown): string {
 
 /** The lines of a property's text, without tags or entities. */
 export function markupLines(value: string): string[] {
-  const text = withoutEntities(value.slice(0, LONGEST_VALUE)).replace(MARKDOWN_BOLD, '$1');
+  const text = withoutEntities(value.slice(0, LONGEST_VALUE))
+    .replace(MARKDOWN_BOLD, '$1')
+    .replace(STRAY_LETTER, '');
   if (!text.includes('<') || !TAG.test(text)) {
     return text.split(/[\n\r]|\\[nr]/).flatMap(line => tidySpaces(line) || []);
   }
@@ -36,7 +40,7 @@ export function markupLines(value: string): string[] {
 }
 
 export function markupLine(value: string): string {
-  return /[<&*\\]/.test(value) ? markupLines(value).join(' ') : tidySpaces(value);
+  return /[<&*\\Â]/.test(value) ? markupLines(value).join(' ') : tidySpaces(value);
 }
 
 /** Lines, with those joined again that were only wrapped in mid-sentence. */

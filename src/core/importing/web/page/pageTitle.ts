@@ -4,6 +4,8 @@ import { metaContent, type PageLine, rankOf } from './page';
 import type { Survey } from './survey';
 
 const SEPARATOR = / [|•·»–—-] /;
+/** A part of a page's title that only says what kind of page it is. */
+const RUBRIC = /^(?:recipes?|recettes?|rezepte?|recetas?|ricett[ae]|receitas?|recept(?:en)?)$/i;
 const CARD_TITLE =
   /recipe[\w-]{0,12}(?:name|title)(?![\w-])|(?:create|card)-title|(?:^| )(?:fn|ersname)(?: |$)/;
 /** How far above its ingredients a recipe card has its name, and a post its title, in lines. */
@@ -24,7 +26,8 @@ export function findTitle(survey: Survey, listStart: number): string {
   const tab = survey.lines.find(line => line.element.tag === 'title')?.text ?? '';
   const shared = metaContent(survey, 'og:title') || tab;
   const site = metaContent(survey, 'og:site_name') ?? '';
-  const stated = shared.split(SEPARATOR, 5).find(part => sharedWords(part, site) < 1) ?? '';
+  const stated =
+    shared.split(SEPARATOR, 5).find(part => sharedWords(part, site) < 1 && !RUBRIC.test(part)) ?? '';
 
   function score(line: PageLine): number {
     const { element, index, text } = line;
