@@ -6,6 +6,7 @@ import { Hint } from '@/components/atomic/Hint';
 import { IconAction } from '@/components/atomic/IconAction';
 import { PillButton } from '@/components/atomic/PillButton';
 import { QuestionDialog } from '@/components/dialogs/QuestionDialog';
+import { WillLockNote } from '@/components/molecules/WillLockNote';
 import { Page } from '@/components/templates/Page';
 import type { Recipe } from '@/core/model';
 import { contentOf, EMPTY_CONTENT, hasSameContent } from '@/core/recipes';
@@ -70,6 +71,7 @@ export function EditorForm({ opened }: { opened: Recipe | null }): ReactElement 
     >
       <SourceBeside draft={draft}>
         {draft && <DraftAdvice draft={draft} />}
+        {opened?.status !== 'active' && <WillLockNote adding={1} />}
         <TitleField control={control} change={change} autoFocus={!opened} />
         <PhotoField control={control} scans={source?.images ?? []} addPhoto={addPhoto} />
         <DetailFields control={control} />

@@ -1,6 +1,7 @@
 import { isSaved } from '@/core/access';
 import type { Recipe } from '@/core/model';
 import { readRecipes } from '@/services/storage/records';
+import { evaluatePremium } from '../entitlement/evaluate';
 import type { AsyncThunk, RootState } from '../types';
 import { selectIsLocked, selectSummary } from './selectors';
 
@@ -19,7 +20,9 @@ export function refusalFor(state: RootState, id: string, purpose: Purpose): Refu
 
 /** Whole recipes, through the gate. Screens, sharing and export have no other way to a recipe's content. */
 export function readThroughGate(ids: readonly string[], purpose: Purpose): AsyncThunk<ReadResult[]> {
-  return async (_dispatch, getState, { database }) => {
+  return async (dispatch, getState, { database }) => {
+    // The clock may have jumped, or the device slept, since premium was last judged.
+    dispatch(evaluatePremium());
     const refusals = ids.map(id => refusalFor(getState(), id, purpose));
     const allowed = ids.filter((_, index) => !refusals[index]);
     const stored = await readRecipes(database, allowed);
