@@ -39,7 +39,7 @@ function headingBefore(markup: string, isFirstList: boolean): ImportedLine[] {
 
 /** Plugins leave an ingredient's remark out of the markup when it is long. These are the card's lines with one. */
 function linesWithRemarks(ingredients: ImportedLine[], card: string): string[] {
-  const items = card.split(/<li[\s>]/).slice(1);
+  const items = card.split(/<li(?=[\s>])/).slice(1);
   const entries = entriesOf(ingredients);
   if (items.length !== entries.length) return [];
   return entries.flatMap(({ text }, i) => {
