@@ -50,6 +50,7 @@ function coverInk(words: StripWord[], spans: Span[]): StripWord[] {
 export async function readWords(strip: Bitmap, read: ReadStrip): Promise<StripWord[]> {
   const bullets = liftBullets(strip).map(({ left, right }) => ({ text: '•', left, right }));
   const spans = inkSpans(strip);
+  if (spans.length === 0) return bullets;
   const words = coverInk(joinSplitGlyphs(await read(strip), spans), spans)
     .map(word => (maySpellAmount(word) ? { ...word, ...checkAmount(word, strip, word) } : word))
     .filter(word => word.text);

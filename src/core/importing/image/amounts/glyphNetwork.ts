@@ -3,7 +3,7 @@ import { SHAPE_LENGTH } from './glyphShape';
 export const FRACTIONS = '½¼¾⅓⅔⅛⅜⅝⅞';
 /** The network's answers. Engines take g for 9 and z for 2. The last stands for anything else. */
 export const GLYPHS = `${FRACTIONS}0123456789/gz?`;
-export const HIDDEN_UNITS = 112;
+const HIDDEN_UNITS = 112;
 
 /** Two dense layers. Each has one row of weights for each input, and then a row of biases. */
 export interface Network {

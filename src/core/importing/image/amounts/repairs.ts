@@ -10,6 +10,8 @@ const SIZES = wordSet('large medium small whole ripe red green');
 const HAS_NUMBER = new RegExp(`[${DIGITS}]`);
 /** What engines make of a bullet. */
 const FALSE_BULLET = /^(?:[e«»©®°¢·.=>*+~0]|\[[\]J1]?|[LC][\]J]|[oOQD](?= [\p{Lu}\p{N}]))(?= \S)/u;
+/** Tesseract sometimes opens a line with a quote that is not there. */
+const STRAY_QUOTE = /^‘(?!cup|t[bs]|teasp|tablesp)\p{L}[^’']*$/u;
 const GLUED_CHECKBOX = /^0(?=[1-9%¼-¾⅐-⅞][\d/]*$)/;
 /** What engines make of a fraction glyph. */
 const FALSE_FRACTION = /^\(?\d?(?:[%¥$}{]|[YV][\da-z]?$|\/(?!\d))|^\/|^\d?1[2348]$|^\d?34$/;
@@ -93,6 +95,7 @@ export function repairWords(words: Word[]): Word[] {
       ).replace(RUN_TOGETHER, '$1 $2'),
     );
   if (FALSE_BULLET.test(texts.join(' '))) texts[0] = '•';
+  if (STRAY_QUOTE.test(texts.join(' ')) && words[0]!.confidence < 0.9) texts[0] = texts[0]!.slice(1);
   return words.map((word, i) => {
     const text = repairOne(texts[i]!, texts[i - 1], texts.slice(i + 1, i + 3));
     const opensLine = i === (texts[0] === '•' ? 1 : 0);

@@ -84,7 +84,7 @@ function measure(marks: Mark[], slope?: number): TextRun {
 }
 
 /** The band around a run's letters at `x`. */
-export function bandAt({ baseline, size, left, right }: TextRun, x: number): Box {
+function bandAt({ baseline, size, left, right }: TextRun, x: number): Box {
   return { left, right, top: baseline.at(x) - size, bottom: baseline.at(x) + 0.25 * size };
 }
 

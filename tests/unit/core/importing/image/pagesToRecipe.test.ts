@@ -75,6 +75,19 @@ describe('reading order', () => {
     expect(linesOfRows(rows)).toEqual(['200 g flour', '2 tbsp sugar', '3 eggs', '½ tsp salt']);
   });
 
+  test('amounts in a column far to the right stay with their foods', () => {
+    const rows = [
+      ...column(100, 200, ['Basmati rice', 'Red onion', 'Soy sauce', 'Honey']),
+      ...column(500, 200, ['140 g', '1', '40 ml', '2 tsp']),
+    ];
+    expect(linesOfRows(rows)).toEqual([
+      'Basmati rice 140 g',
+      'Red onion 1',
+      'Soy sauce 40 ml',
+      'Honey 2 tsp',
+    ]);
+  });
+
   test('a step runs on into the next column', () => {
     const lines = linesOfRows([
       ...column(100, 200, [
@@ -202,6 +215,9 @@ describe('amounts', () => {
     ['11/2 thsp oil', '1 1/2 tbsp oil'],
     ['120z pasta', '12oz pasta'],
     ['e 2 eggs', '• 2 eggs'],
+    ['legg', '1 egg'],
+    ['lemon juice', 'lemon juice'],
+    ['Roll it into a log.', 'Roll it into a log.'],
     ['1 l stock', '1 l stock'],
     ['I can never wait for it to cool.', 'I can never wait for it to cool.'],
     ['2 cups 2% milk', '2 cups 2% milk'],
