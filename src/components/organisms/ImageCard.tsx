@@ -21,8 +21,13 @@ const type = (size: number, style?: TextStyle): TextStyle => ({
   ...style,
 });
 
-function Words(props: { style: TextStyle; children: string }): ReactElement {
-  return <Text allowFontScaling={false} {...props} />;
+function Words({ style, children }: { style: TextStyle; children: string }): ReactElement {
+  // Lora sets "1 1/2" so tightly that it reads as "11/2".
+  return (
+    <Text allowFontScaling={false} style={style}>
+      {children.replace(/(\d) (?=\d{1,2}\/\d)/g, '$1\u2002')}
+    </Text>
+  );
 }
 
 interface Props {
