@@ -45,8 +45,12 @@ test('a date that is ahead ends the trial, and the server gives it back once the
 
 test('a reinstall that keeps the credential does not restart the trial', async ({ page }) => {
   await page.goto('/premium');
+  const serverKnows = page.waitForResponse(response => {
+    const claimed = new URL(response.url()).searchParams.get('installDate');
+    return response.ok() && Date.parse(claimed) < Date.now() - DAY_MS;
+  });
   await leaveTrialDays(page, 20);
-  await page.waitForLoadState('networkidle');
+  await serverKnows;
   await storePreferences(page, { 'entitlement.trial': null, 'entitlement.server': null });
   await expect(heading(page, '20 days left')).toBeVisible();
 });
