@@ -8,7 +8,7 @@ const FIRST_STAMP = Date.parse('2026-01-01T00:00:00Z');
  * Stored records from short descriptions: lines are strings, `tags` are `{name, color}`, `photo` is JPEG base64.
  * Later ones are the more recently updated.
  */
-export function storedLibrary(descriptions) {
+function storedLibrary(descriptions) {
   const tags = new Map();
   const photos = [];
   const recipes = descriptions.map(
