@@ -78,5 +78,8 @@ export const LIMITS = {
   photoBase64Length: 1_000_000,
 } as const;
 
+/** What an id from a file or another device may be. Ours are uuids. */
+export const RECORD_ID = /^[A-Za-z\d][\w-]{0,63}$/;
+
 /** A photo's name comes from other devices too, and must never be able to leave the photo folder. */
 export const PHOTO_NAME = /^[\w-]{1,64}\.jpg$/;

@@ -15,6 +15,6 @@ export const layout = StyleSheet.create({
   wrap: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: space.s },
   stack: { gap: space.m },
   /** Takes a screen in the background out of the keyboard's reach on web, and keeps its layout. */
-  covered: Platform.OS === 'web' ? ({ visibility: 'hidden' } as object) : {},
+  covered: Platform.OS === 'web' ? ({ contentVisibility: 'hidden' } as object) : {},
   readingColumn: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' },
 });

@@ -10,12 +10,14 @@ export function memoryDatabase() {
   };
   const reader = {
     get: async (table, keys) => keys.map(key => tables[table].get(key)),
+    values: async table => [...tables[table].values()],
     entries: async table => [...tables[table]],
   };
   return {
     tables,
     get: (table, keys) => inTurn(() => reader.get(table, keys)),
     entries: table => inTurn(() => reader.entries(table)),
+    values: table => inTurn(() => reader.values(table)),
     transact: work =>
       inTurn(async () => {
         const undo: (() => void)[] = [];

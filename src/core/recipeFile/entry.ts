@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { LIMITS } from '../model';
+import { LIMITS, RECORD_ID } from '../model';
 import { listOf } from '../sync/record';
 import { tidyTagName } from '../tags';
 import { FILE_LIMITS } from './format';
@@ -48,7 +48,7 @@ const tag = z.preprocess(
 
 /** One recipe of a file. Fields that are not named here, such as `photoPath` and `deleted`, are ignored. */
 export const entrySchema = z.object({
-  id: replaceable(z.string().regex(/^[A-Za-z\d][\w-]{0,63}$/)),
+  id: replaceable(z.string().regex(RECORD_ID)),
   createdAt: replaceable(
     z.iso
       .datetime({ offset: true })

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { toWebUrl } from '../links';
-import { LIMITS, PHOTO_NAME, type Recipe, type Tag } from '../model';
+import { LIMITS, PHOTO_NAME, type Recipe, type Tag, RECORD_ID } from '../model';
 
 /** Counts the items before it looks at them, so that a huge list is refused at once. */
 export function listOf<Item extends z.ZodType>(item: Item, max: number): z.ZodType<z.output<Item>[]> {
@@ -11,7 +11,7 @@ export function listOf<Item extends z.ZodType>(item: Item, max: number): z.ZodTy
 
 const MAX_TAGS = 10_000;
 
-const id = z.string().regex(/^[A-Za-z\d][\w-]{0,63}$/, 'expected a uuid');
+const id = z.string().regex(RECORD_ID, 'expected a uuid');
 export const stampSchema = z.iso.datetime().transform(stamp => new Date(stamp).toISOString());
 const amount = z.number().nullable().default(null);
 const optionalText = z.string().nullable().default(null);

@@ -36,6 +36,8 @@ function readerOf(sqlite: SQLiteDatabase): Reader {
       const found = new Map(pairs(await sqlite.getAllAsync<Row>(query, [JSON.stringify(keys)])));
       return keys.map(key => found.get(key));
     },
+    values: async table =>
+      (await sqlite.getAllAsync<Row>(`SELECT value FROM ${table}`, [])).map(row => row.value),
     entries: async table => pairs(await sqlite.getAllAsync<Row>(`SELECT key, value FROM ${table}`, [])),
   };
 }
@@ -54,6 +56,7 @@ async function runTransaction<T>(
     result = await work({
       get: (table, keys) => flush().then(() => reader.get(table, keys)),
       entries: table => flush().then(() => reader.entries(table)),
+      values: table => flush().then(() => reader.values(table)),
       put: (table, key, value) =>
         writes.push([`INSERT OR REPLACE INTO ${table} VALUES (?, ?)`, [key, value]]),
       remove: (table, key) => writes.push([`DELETE FROM ${table} WHERE key = ?`, [key]]),
@@ -75,6 +78,7 @@ export function createDatabase(name: string): Database {
   return {
     get: (table: Table, keys) => inTurn(sqlite => readerOf(sqlite).get(table, keys)),
     entries: table => inTurn(sqlite => readerOf(sqlite).entries(table)),
+    values: table => inTurn(sqlite => readerOf(sqlite).values(table)),
     transact: work => inTurn(sqlite => runTransaction(sqlite, work)),
     onOutsideChange: () => () => undefined,
   };

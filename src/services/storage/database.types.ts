@@ -7,6 +7,8 @@ export interface Reader {
   /** Values in the order of `keys`, undefined where there is none. */
   get(table: Table, keys: readonly string[]): Promise<(string | undefined)[]>;
   entries(table: Table): Promise<[key: string, value: string][]>;
+  /** `entries` without the keys, which IndexedDB would have to walk the table again for. */
+  values(table: Table): Promise<string[]>;
 }
 
 export interface Transaction extends Reader {

@@ -16,6 +16,7 @@ function readerOf(transaction: IDBPTransaction<unknown, Table[], IDBTransactionM
       const store = transaction.objectStore(table);
       return Promise.all(keys.map(key => store.get(key) as Promise<string | undefined>));
     },
+    values: table => transaction.objectStore(table).getAll() as Promise<string[]>,
     async entries(table) {
       const store = transaction.objectStore(table);
       const [keys, values] = await Promise.all([store.getAllKeys(), store.getAll()]);
@@ -32,6 +33,7 @@ export function createDatabase(name: string): Database {
   return {
     get: async (table, keys) => (await read(table)).get(table, keys),
     entries: async table => (await read(table)).entries(table),
+    values: async table => (await read(table)).values(table),
 
     async transact(work) {
       const transaction = (await connect()).transaction([...TABLES], 'readwrite', { durability: 'strict' });

@@ -54,16 +54,17 @@ export function readSummaries(
   return readMany<RecipeSummary>(reader, 'summaries', ids, isSummary);
 }
 
+/** A damaged list row is made again from its recipe. `damaged` counts those whose recipe is damaged too. */
 export async function readAllSummaries(
   reader: Reader,
 ): Promise<{ summaries: RecipeSummary[]; damaged: number }> {
-  const summaries: RecipeSummary[] = [];
-  const unreadable: string[] = [];
-  for (const [id, json] of await reader.entries('summaries')) {
-    const summary = decode<RecipeSummary>(json, isSummary);
-    if (summary) summaries.push(summary);
-    else unreadable.push(id);
-  }
+  const rows = await reader.values('summaries');
+  const summaries = rows.map(json => decode<RecipeSummary>(json, isSummary)).filter(row => row !== undefined);
+  if (summaries.length === rows.length) return { summaries, damaged: 0 };
+
+  const unreadable = (await reader.entries('summaries'))
+    .filter(([, json]) => !decode(json, isSummary))
+    .map(([id]) => id);
   const recovered = (await readRecipes(reader, unreadable)).filter(recipe => recipe !== undefined);
   return {
     summaries: [...summaries, ...recovered.map(summaryOf)],

@@ -39,6 +39,7 @@ describe.each([
       `it's "Œufs" 🍳`,
     ]);
     expect(await database.entries('tags')).toEqual([['a', 'tag']]);
+    expect(await database.values('tags')).toEqual(['tag']);
   });
 
   it('replaces and removes, and a transaction sees its own writes', async () => {

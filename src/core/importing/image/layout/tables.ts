@@ -45,12 +45,10 @@ export function joinAmountColumns(phrases: Phrase[]): Phrase[] {
           0.7 * stack.length,
     );
     if (!label || opensNext || stack.length < 3) continue;
-    rows
-      .get(label)!
-      .push({
-        ...amount,
-        words: amount.words.map(word => ({ ...word, top: label.top, bottom: label.bottom })),
-      });
+    rows.get(label)!.push({
+      ...amount,
+      words: amount.words.map(word => ({ ...word, top: label.top, bottom: label.bottom })),
+    });
     rows.delete(amount);
   }
   return [...rows.values()].map(row => {
