@@ -28,11 +28,11 @@ export function usePhotoUri(name: string | null): string | null | undefined {
   useEffect(() => {
     if (!name) return;
     const known = recentLinks.get(name);
-    if (known) return void remember(name, known);
     let isWanted = true;
-    void dispatch(linkPhoto(name)).then(link =>
-      isWanted ? setFound({ name, uri: link && remember(name, link) }) : link?.release(),
-    );
+    void (known ? Promise.resolve(known) : dispatch(linkPhoto(name))).then(link => {
+      const uri = link && remember(name, link);
+      if (isWanted) setFound({ name, uri });
+    });
     return () => {
       isWanted = false;
       setFound(undefined);

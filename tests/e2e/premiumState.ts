@@ -23,15 +23,6 @@ export function leaveTrialDays(page, days, otherValues = {}) {
 /** The free plan, with the notice of expiry already seen. */
 export const expireTrial = page => leaveTrialDays(page, -1, { 'entitlement.acknowledged': 'ended' });
 
-/** Past the trial, with a subscription that runs for `days` more. */
-export function startSubscription(page, days = 365) {
-  const expiresAt = new Date(Date.now() + days * DAY_MS).toISOString();
-  return leaveTrialDays(page, -1, {
-    'billing.paidUntil': expiresAt,
-    'entitlement.billing': { premiumActive: true, expiresAt },
-  });
-}
-
 /** Ends the trial under a running page. Call `page.clock.install()` before the page first loads. */
 export async function outlastTrial(page) {
   await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + 61 * DAY_MS);

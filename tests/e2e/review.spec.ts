@@ -1,6 +1,7 @@
+import sharp from 'sharp';
 import { recipePage } from '../support/appServer';
-import { seedLibrary } from '../support/seed';
-import { button, expect, field, heading, test } from './fixtures';
+import { putRows, seedLibrary } from '../support/seed';
+import { button, expect, expectAccessible, field, heading, test } from './fixtures';
 
 const TEXT = `Bean soup
 Serves 4
@@ -146,4 +147,33 @@ test('empty and overlong text get a message, and a lone link goes to web import'
   await field(page, 'Recipe text').fill(site.serve('/plum', recipePage({})));
   await button(page, 'Import').click();
   await expect(field(page, 'Title')).toHaveValue('Plum cake');
+});
+
+test('a doubtful amount shows its own part of the scan', async ({ page }) => {
+  const halves =
+    '<svg width="400" height="200"><rect width="400" height="200" fill="blue"/><rect x="200" y="100" width="200" height="50" fill="red"/></svg>';
+  const photo = (await sharp(Buffer.from(halves)).jpeg().toBuffer()).toString('base64');
+  const [draft] = await seedLibrary(page, [
+    { title: 'Scones', status: 'draft', ingredients: ['114 tsp soda'], steps: ['Bake.'], photo },
+  ]);
+  const doubt = { reason: 'amount', region: { image: 0, x: 0.5, y: 0.5, width: 0.5, height: 0.25 } };
+  const source = {
+    kind: 'image',
+    text: '',
+    images: [draft.photoPath],
+    doubts: { [draft.ingredients[0].id]: doubt },
+  };
+  await putRows(page, 'recipe-library', [['recipes', draft.id, JSON.stringify({ ...draft, source })]]);
+  await page.goto(`/drafts/${draft.id}`);
+  await expect(page.getByText('Check this amount')).toBeVisible();
+  await expectAccessible(page);
+
+  const crop = page.getByTestId('scan-part');
+  const averageColour = async () =>
+    (await sharp(await crop.screenshot()).stats()).channels
+      .slice(0, 3)
+      .map(({ mean }) => Math.round(mean / 255));
+  await expect.poll(averageColour).toEqual([1, 0, 0]);
+  await button(page, 'Looks right').click();
+  await expect(crop).toHaveCount(0);
 });

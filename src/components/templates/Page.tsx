@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation, useGoToLibrary } from '@/hooks/useAppNavigation';
@@ -32,54 +32,54 @@ export function Page({ title, isTab, actions, footer, scrolls = true, children }
   const isFocused = useIsFocused();
   const sides = { paddingLeft: isTab ? 0 : insets.left, paddingRight: insets.right };
   return (
-    <KeyboardAvoidingView
-      role="main"
-      behavior="padding"
-      style={[layout.fill, { backgroundColor: colors.background }, !isFocused && layout.covered]}
-    >
-      <View
-        style={[sides, { paddingTop: insets.top }, !isTab && { backgroundColor: colors.primaryContainer }]}
-      >
-        <View style={[styles.bar, isTab && styles.tabBar, isTab && scrolls && layout.readingColumn]}>
-          {!isTab && (
-            <IconAction
-              icon="arrow-left"
-              label={t('common:back')}
-              onPress={() => (navigation.canGoBack() ? navigation.goBack() : goToLibrary())}
-            />
-          )}
-          <View style={layout.fill}>
-            {title !== undefined && (
-              <Heading level={1} numberOfLines={1} style={!isTab && styles.barTitle}>
-                {title}
-              </Heading>
-            )}
-          </View>
-          {actions}
-        </View>
-      </View>
-      <View style={[layout.fill, sides, !isTab && !footer && { paddingBottom: insets.bottom }]}>
-        {scrolls ? <PageScroll>{children}</PageScroll> : children}
-      </View>
-      {isFocused && <NoticeBar clearance={isTab || footer ? 0 : insets.bottom} />}
-      {footer && (
+    <View style={[layout.fill, { backgroundColor: colors.background }, !isFocused && layout.covered]}>
+      <KeyboardAvoidingView role="main" behavior="padding" style={layout.fill}>
         <View
-          style={[
-            sides,
-            styles.footer,
-            { borderColor: colors.outlineVariant, paddingBottom: isTab ? 0 : insets.bottom },
-          ]}
+          style={[sides, { paddingTop: insets.top }, !isTab && { backgroundColor: colors.primaryContainer }]}
         >
-          <View style={[layout.readingColumn, styles.footerContent]}>{footer}</View>
+          <View style={[styles.bar, isTab && styles.tabBar, isTab && scrolls && layout.readingColumn]}>
+            {!isTab && (
+              <IconAction
+                icon="arrow-left"
+                label={t('common:back')}
+                onPress={() => (navigation.canGoBack() ? navigation.goBack() : goToLibrary())}
+              />
+            )}
+            <View style={layout.fill}>
+              {title !== undefined && (
+                <Heading level={1} numberOfLines={1} style={!isTab && styles.barTitle}>
+                  {title}
+                </Heading>
+              )}
+            </View>
+            {actions}
+          </View>
         </View>
-      )}
-    </KeyboardAvoidingView>
+        <View style={[layout.fill, sides, !isTab && !footer && { paddingBottom: insets.bottom }]}>
+          {scrolls ? <PageScroll>{children}</PageScroll> : children}
+        </View>
+        {isFocused && <NoticeBar clearance={isTab || footer ? 0 : insets.bottom} />}
+        {footer && (
+          <View
+            style={[
+              sides,
+              styles.footer,
+              { borderColor: colors.outlineVariant, paddingBottom: isTab ? 0 : insets.bottom },
+            ]}
+          >
+            <View style={[layout.readingColumn, styles.footerContent]}>{footer}</View>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
   );
 }
 
 export function PageScroll({ children }: { children: ReactNode }): ReactElement {
   return (
     <ScrollView
+      // The keyboard can scroll a page that has nothing else to focus.
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[layout.readingColumn, styles.content]}
     >

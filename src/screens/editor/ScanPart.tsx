@@ -22,7 +22,10 @@ export function ScanPart({ photoPath, region = WHOLE, tallest, label = '' }: Pro
   const aspectRatio = (imageAspect * width) / height;
   const percent = (share: number): `${number}%` => `${share * 100}%`;
   return (
-    <View style={[styles.window, { aspectRatio, maxWidth: tallest && tallest * aspectRatio }]}>
+    <View
+      testID="scan-part"
+      style={[styles.window, { aspectRatio, maxWidth: tallest && tallest * aspectRatio }]}
+    >
       {uri && (
         <Image
           source={{ uri }}

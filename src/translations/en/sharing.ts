@@ -28,7 +28,7 @@ export const sharing = {
   exportLibrary: 'Export library',
   exportDetail_one: '{{count}} recipe, with its photo, tags and rating',
   exportDetail_other: '{{count}} recipes in one file, with photos, tags and ratings',
-  nothingToExport: 'No recipes yet',
+  nothingToExport: 'Nothing to export yet',
   exporting: 'Writing the file',
   fileName: 'Recipes {{date}}',
   downloaded_one: 'Downloaded a file with {{count}} recipe.',
