@@ -1,4 +1,5 @@
 import { createSlice, freeze, original, type PayloadAction } from '@reduxjs/toolkit';
+import { compareRecency } from '@/core/access';
 import type { RecipeSummary, Tag } from '@/core/model';
 
 interface LibraryState {
@@ -56,7 +57,8 @@ export const librarySlice = createSlice({
     ) => ({
       ...initialState,
       deviceId: payload.deviceId,
-      recipes: merged({}, byId(payload.summaries)),
+      // Kept nearly in order, the table sorts in one pass after each save.
+      recipes: merged({}, byId([...payload.summaries].sort(compareRecency))),
       tags: merged({}, byId(payload.tags)),
       damagedCount: payload.damaged,
     }),
