@@ -1,7 +1,7 @@
 import { Camera } from 'expo-camera';
 import { type ImagePickerResult, launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { sizeProblem } from '@/core/importing/imageLimits';
-import type { ImagePicker, PickedImage } from './pickImages.types';
+import type { ImageChooser, PickedImage } from './pickImages.types';
 
 function picked({ assets }: ImagePickerResult): PickedImage[] {
   return (assets ?? []).map(asset => {
@@ -10,7 +10,7 @@ function picked({ assets }: ImagePickerResult): PickedImage[] {
   });
 }
 
-export const imagePicker: ImagePicker = {
+export const imagePicker: ImageChooser = {
   hasCamera: true,
   // The system's picker hands over only what the cook chooses, so it needs no permission.
   fromLibrary: async most =>

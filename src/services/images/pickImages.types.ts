@@ -4,7 +4,7 @@ export type PickedImage = { name: string | null } & (
   { uri: string; problem?: undefined } | { problem: ImageProblem }
 );
 
-export interface ImagePicker {
+export interface ImageChooser {
   hasCamera: boolean;
   /** Empty when the cook cancels. */
   fromLibrary(most: number): Promise<PickedImage[]>;

@@ -1,6 +1,6 @@
 import { imageProblem } from '@/core/importing/imageFile';
 import { IMAGE_LIMITS } from '@/core/importing/imageLimits';
-import type { ImagePicker, PickedImage } from './pickImages.types';
+import type { ImageChooser, PickedImage } from './pickImages.types';
 
 async function inspect(file: File): Promise<PickedImage> {
   const { name } = file;
@@ -39,7 +39,7 @@ function choose(options: Partial<Pick<HTMLInputElement, 'multiple' | 'capture'>>
   }).finally(() => input.remove());
 }
 
-export const imagePicker: ImagePicker = {
+export const imagePicker: ImageChooser = {
   // A desktop browser answers `capture` with the same file dialog.
   hasCamera: matchMedia('(pointer: coarse)').matches,
   fromLibrary: most => choose({ multiple: most > 1 }),
